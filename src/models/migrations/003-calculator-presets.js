@@ -1,0 +1,15 @@
+export default [
+  `CREATE TABLE calcPresets (
+    id TEXT PRIMARY KEY NOT NULL,
+    name TEXT NOT NULL,
+    dose TEXT NOT NULL,
+    doseUnit TEXT NOT NULL,
+    treatedQuantity TEXT NOT NULL,
+    treatedUnit TEXT NOT NULL,
+    liveWeightKg TEXT,
+    tankL TEXT,
+    sprayVolume TEXT,
+    createdAt TEXT NOT NULL,
+    updatedAt TEXT NOT NULL
+  )`,
+];

@@ -1,0 +1,20 @@
+import { openCatalogStore } from './catalog/catalogStore.js';
+import { openSettingsStore } from './database/settingsStore.js';
+import { createUserStore } from './database/userStore.js';
+
+/**
+ * Opens the app's stores. The result is the `context` that services receive: the platform services
+ * from the entry point, plus `catalog`, `userDb` and `settings`.
+ */
+export const createAppContext = async (services) => {
+  const { sqlite, appInfo } = services;
+  const settings = await openSettingsStore(sqlite);
+  try {
+    const bundledVersion = appInfo.bundledCatalogVersion;
+    const catalog = await openCatalogStore({ sqlite, settings, bundledVersion });
+    return { ...services, settings, catalog, userDb: createUserStore(services) };
+  } catch (error) {
+    await settings.close();
+    throw error;
+  }
+};
