@@ -1,0 +1,30 @@
+import { ScrollView } from 'react-native';
+import { useStyles } from '../hooks/useTheme.js';
+
+/** A screen's scrolling content: padded and spaced unless `isFullWidth`, and narrow on tablets. */
+const ScrollBody = ({ isFullWidth = false, ...scrollViewProps }) => {
+  const styles = useStyles(createStyles);
+  return (
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps='handled'
+      contentContainerStyle={isFullWidth ? styles.fullWidth : styles.padded}
+      {...scrollViewProps}
+    />
+  );
+};
+
+const createStyles = (theme) => ({
+  fullWidth: { paddingBottom: 24 },
+  padded: {
+    width: '100%',
+    maxWidth: 680,
+    alignSelf: 'center',
+    gap: 16,
+    paddingHorizontal: theme.gutter,
+    paddingTop: 12,
+    paddingBottom: 28,
+  },
+});
+
+export default ScrollBody;

@@ -1,0 +1,55 @@
+import {
+  MutationCache,
+  QueryClient,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { useAppContext } from './useAppContext.js';
+
+/**
+ * Creates the query client. All data is local, so nothing pauses offline or expires by age.
+ * @param {Function} onMutationError - Called for a failed mutation without `meta.isErrorHandled`.
+ */
+export const createQueryClient = (onMutationError) =>
+  new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', staleTime: Infinity, gcTime: 60_000, retry: false },
+      mutations: { networkMode: 'always' },
+    },
+    mutationCache: new MutationCache({
+      onError: (error, _variables, _result, mutation) => {
+        if (!mutation.meta?.isErrorHandled) onMutationError(error);
+      },
+    }),
+  });
+
+/** Runs `fetchData(catalogDatabase)` on one catalog version, cached under `['catalog', ...key]`. */
+export const useCatalogQuery = (key, fetchData, options) => {
+  const { catalog } = useAppContext();
+  return useQuery({
+    queryKey: ['catalog', ...key],
+    queryFn: () => catalog.read(fetchData),
+    ...options,
+  });
+};
+
+/** Runs `fetchData(context)`, which reads user data, cached under `['user', ...key]`. */
+export const useUserQuery = (key, fetchData, options) => {
+  const context = useAppContext();
+  return useQuery({ queryKey: ['user', ...key], queryFn: () => fetchData(context), ...options });
+};
+
+/**
+ * Runs `writeData(context, variables)`, then refetches the user queries whose key starts with
+ * `options.invalidates` (all of them by default).
+ */
+export const useUserMutation = (writeData, { invalidates = [], ...options } = {}) => {
+  const context = useAppContext();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (variables) => writeData(context, variables),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: ['user', ...invalidates] }),
+    ...options,
+  });
+};
