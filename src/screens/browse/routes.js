@@ -1,0 +1,5 @@
+import BrowseScreen from './BrowseScreen.js';
+
+export default {
+  Browse: { component: BrowseScreen },
+};

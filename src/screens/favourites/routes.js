@@ -1,0 +1,5 @@
+import FavouritesScreen from './FavouritesScreen.js';
+
+export default {
+  Favourites: { component: FavouritesScreen },
+};

@@ -1,0 +1,5 @@
+import HomeScreen from './HomeScreen.js';
+
+export default {
+  Home: { component: HomeScreen },
+};

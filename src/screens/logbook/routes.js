@@ -1,0 +1,5 @@
+import LogbookScreen from './LogbookScreen.js';
+
+export default {
+  Logbook: { component: LogbookScreen },
+};
