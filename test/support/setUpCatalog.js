@@ -1,11 +1,9 @@
-import { execFileSync } from 'node:child_process';
+import { buildCatalog } from '../../dev/buildCatalog.js';
 
-/** Jest global setup: builds the real catalog into `build/catalog`, once per run. */
+/** Jest global setup: builds the real catalog, once per run. */
 const setUpCatalog = async () => {
   if (process.env.FITOTECA_CATALOG_BUILT) return;
-  execFileSync(process.execPath, ['catalog/cli.js', 'build'], {
-    stdio: ['ignore', 'ignore', 'inherit'],
-  });
+  buildCatalog();
   process.env.FITOTECA_CATALOG_BUILT = 'true';
 };
 
