@@ -1,0 +1,34 @@
+import intersection from 'lodash-es/intersection.js';
+import uniq from 'lodash-es/uniq.js';
+
+/**
+ * @typedef {object} ResistanceGroup
+ * @property {'IRAC'|'FRAC'|'HRAC'} scheme
+ * @property {string} code
+ * @property {?string} rotationKey - `IRAC 1` for both 1A and 1B; null for UN and multi-site codes.
+ */
+
+/** Returns the scheme and code, such as `IRAC 1A`. */
+export const formatGroup = ({ scheme, code }) => `${scheme} ${code}`;
+
+/** Returns the groups as one text, such as `IRAC 1A + IRAC 15`, or null when there is none. */
+export const formatGroups = (groups) => groups.map(formatGroup).join(' + ') || null;
+
+/** Returns the distinct rotation keys of `groups`, without the codes that never count as a repeat. */
+export const getRotationKeys = (groups) =>
+  uniq(groups.map(({ rotationKey }) => rotationKey).filter(Boolean));
+
+/** Returns the rotation keys that two lists of groups have in common. */
+export const findSharedRotationKeys = (firstGroups, secondGroups) =>
+  intersection(getRotationKeys(firstGroups), getRotationKeys(secondGroups));
+
+/**
+ * Classifies a rotation between two products: `repeat` when they share a group, `rotates` when
+ * every ingredient's group is known and none is shared, and `unknown` otherwise.
+ * @param {{groups: ResistanceGroup[], hasAllGroups: boolean}} first - A product.
+ * @param {{groups: ResistanceGroup[], hasAllGroups: boolean}} second - Another product.
+ */
+export const classifyRotation = (first, second) => {
+  if (findSharedRotationKeys(first.groups, second.groups).length > 0) return 'repeat';
+  return first.hasAllGroups && second.hasAllGroups ? 'rotates' : 'unknown';
+};

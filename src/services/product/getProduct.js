@@ -1,0 +1,139 @@
+import mapValues from 'lodash-es/mapValues.js';
+import pick from 'lodash-es/pick.js';
+import uniqBy from 'lodash-es/uniqBy.js';
+import { formatGroup } from '../../domain/resistance.js';
+
+/**
+ * @typedef {object} Ingredient
+ * @property {?string} id - Null when the source's spelling is unidentified.
+ * @property {string} name - The catalog's name, or the source's spelling when unidentified.
+ * @property {?string} nameEn
+ * @property {?string} printedName
+ * @property {?string} casNo
+ * @property {?string} prohibitedSince
+ * @property {?string} concentration
+ * @property {?string} concentrationUnit
+ * @property {?('sheet'|'registrationNo')} concentrationOrigin
+ * @property {import('../../domain/resistance.js').ResistanceGroup[]} groups
+ */
+
+/**
+ * A row of the `uses` table, with names. `pestName` is the label's name, or else the catalog's.
+ * A crop that comes from the regulator's record has neither a pest nor a `doseText`.
+ * @typedef {object} Use
+ * @property {string} cropName
+ * @property {'plant'|'animal'|'site'} cropKind
+ * @property {?string} pestScientificName
+ */
+
+/**
+ * A trade name with every column of its `records` row, flags as booleans.
+ * @typedef {object} Product
+ * @property {string} id
+ * @property {string} tradeName
+ * @property {number} recordId - Valid only within one catalog version.
+ * @property {string} companyName
+ * @property {?string} holderName
+ * @property {?string} formulationName
+ * @property {?string} formulationNameEn
+ * @property {string[]} types
+ * @property {string[]} scopes
+ * @property {Ingredient[]} ingredients
+ * @property {import('../../domain/resistance.js').ResistanceGroup[]} groups - Without repeats.
+ * @property {Use[]} uses - By crop name, then in the label's order.
+ * @property {object[]} residueLimits - Rows of `residueLimits` with `cropName` and
+ *   `ingredientName`, by crop name.
+ */
+
+const FLAG_COLUMNS = [
+  'isOldScale',
+  'isUnlisted',
+  'hasPartialComposition',
+  'hasAllGroups',
+  'hasUseTable',
+];
+
+const RECORD_SQL = `SELECT records.*, products.tradeName, products.recordId,
+    companies.name AS companyName, holders.name AS holderName,
+    formulations.name AS formulationName, formulations.nameEn AS formulationNameEn
+  FROM products
+  JOIN records ON records.id = products.recordId
+  JOIN companies ON companies.id = records.companyId
+  LEFT JOIN companies AS holders ON holders.id = records.holderId
+  LEFT JOIN formulations ON formulations.id = records.formulationId
+  WHERE products.id = ?`;
+
+const TYPES_SQL = 'SELECT type FROM recordTypes WHERE recordId = ?';
+
+const SCOPES_SQL = 'SELECT scope FROM recordScopes WHERE recordId = ?';
+
+const INGREDIENTS_SQL = `SELECT ingredientId AS id, coalesce(name, printedName) AS name, nameEn,
+    printedName, casNo, prohibitedSince, concentration, concentrationUnit, concentrationOrigin
+  FROM recordIngredients
+  LEFT JOIN ingredients ON ingredients.id = ingredientId
+  WHERE recordId = ?
+  ORDER BY position`;
+
+const GROUPS_SQL =
+  'SELECT ingredientId, scheme, code, rotationKey FROM recordGroups WHERE recordId = ?';
+
+const USES_SQL = `SELECT uses.*, crops.name AS cropName, crops.kind AS cropKind,
+    pests.name AS catalogPestName, pests.scientificName AS pestScientificName
+  FROM uses
+  JOIN crops ON crops.id = uses.cropId
+  LEFT JOIN pests ON pests.id = uses.pestId
+  WHERE uses.recordId = ?
+  ORDER BY crops.sortKey, uses.position`;
+
+const RESIDUE_LIMITS_SQL = `SELECT residueLimits.*, crops.name AS cropName,
+    ingredients.name AS ingredientName
+  FROM residueLimits
+  JOIN crops ON crops.id = residueLimits.cropId
+  JOIN ingredients ON ingredients.id = residueLimits.ingredientId
+  WHERE ingredientId IN (SELECT ingredientId FROM recordIngredients WHERE recordId = ?)
+  ORDER BY crops.sortKey, ingredients.sortKey, authority, commodity`;
+
+const attachGroups = (ingredient, groupRows) => ({
+  ...ingredient,
+  groups: groupRows
+    .filter(({ ingredientId }) => ingredientId === ingredient.id)
+    .map(({ ingredientId, ...group }) => group),
+});
+
+const toUse = ({ catalogPestName, ...use }) => ({
+  ...use,
+  pestName: use.pestName ?? catalogPestName,
+});
+
+/**
+ * Loads a product, or null when `productId` is not in the catalog. It runs several statements, so
+ * call it inside `context.catalog.read`, which keeps them on one catalog version.
+ * @returns {Promise<?Product>}
+ */
+export const getProduct = async (catalog, productId) => {
+  const record = await catalog.queryOne(RECORD_SQL, [productId]);
+  if (!record) return null;
+
+  const [typeRows, scopeRows, ingredientRows, groupRows, useRows, residueLimits] =
+    await Promise.all(
+      [TYPES_SQL, SCOPES_SQL, INGREDIENTS_SQL, GROUPS_SQL, USES_SQL, RESIDUE_LIMITS_SQL].map(
+        (sql) => catalog.query(sql, [record.recordId]),
+      ),
+    );
+  const ingredients = ingredientRows.map((ingredient) => attachGroups(ingredient, groupRows));
+
+  return {
+    ...record,
+    ...mapValues(pick(record, FLAG_COLUMNS), Boolean),
+    id: productId,
+    types: typeRows.map(({ type }) => type),
+    scopes: scopeRows.map(({ scope }) => scope),
+    ingredients,
+    groups: uniqBy(
+      ingredients.flatMap(({ groups }) => groups),
+      formatGroup,
+    ),
+    uses: useRows.map(toUse),
+    residueLimits,
+  };
+};
