@@ -2,5 +2,5 @@ import { createContext, useContext } from 'react';
 
 export const TranslationContext = createContext(null);
 
-/** Returns `{t, language, formatDate, formatDateTime, setLanguage}`. See `createTranslator`. */
+/** Returns the result of `createTranslator` for the active language, plus `setLanguage`. */
 export const useTranslation = () => useContext(TranslationContext);

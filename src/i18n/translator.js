@@ -26,6 +26,7 @@ export const createTranslator = (language) => {
     { locale: language, defaultLocale: DEFAULT_LANGUAGE, enableFallback: true },
   );
   const translateKey = memoize((key) => i18n.t(key));
+  const formatWithPattern = (date, pattern) => dayjs(date).locale(language).format(pattern);
 
   return {
     language,
@@ -34,9 +35,8 @@ export const createTranslator = (language) => {
         ? i18n.t(key, { countText: formatNumber(params.count), ...params })
         : translateKey(key),
     formatDate: (date) =>
-      dayjs(date)
-        .locale(language)
-        .format(PARTIAL_DATE_FORMATS[date.length] ?? 'D MMM YYYY'),
-    formatDateTime: (date) => dayjs(date).locale(language).format('D MMM YYYY, HH:mm'),
+      formatWithPattern(date, PARTIAL_DATE_FORMATS[date.length] ?? 'D MMM YYYY'),
+    formatLongDate: (date) => formatWithPattern(date, translateKey('long_date_format')),
+    formatDateTime: (date) => formatWithPattern(date, 'D MMM YYYY, HH:mm'),
   };
 };

@@ -1,4 +1,5 @@
 export default {
+  long_date_format: 'D MMMM YYYY',
   tab_home: 'Home',
   tab_browse: 'Browse',
   tab_favourites: 'Favourites',

@@ -1,4 +1,5 @@
 export default {
+  long_date_format: 'D [de] MMMM [de] YYYY',
   tab_home: 'Inicio',
   tab_browse: 'Explorar',
   tab_favourites: 'Favoritos',

@@ -1,1 +1,101 @@
-export default {};
+export default {
+  menu_title: 'Menú',
+  menu_section_help: 'Ayuda',
+  menu_section_settings: 'Datos y ajustes',
+  menu_poisoning: 'En caso de intoxicación',
+  menu_poisoning_hint: 'Teléfonos de emergencia',
+  menu_manual: 'Manual de uso',
+  menu_manual_hint: 'La app y cómo leer una etiqueta',
+  menu_contact: 'Contacto',
+  menu_contact_hint: 'Agrega tu marca o reporta un error',
+  menu_update: 'Actualización del catálogo',
+  menu_update_hint: 'Productos nuevos y correcciones',
+  menu_backup: 'Respaldo',
+  menu_backup_hint: 'Guarda o restaura tus registros',
+  menu_language: 'Idioma',
+  menu_language_es: 'Español',
+  menu_language_en: 'English',
+  menu_disclaimer: 'Aviso legal',
+  menu_disclaimer_hint: 'Alcance de la información',
+  menu_about: 'Acerca de',
+  menu_about_hint: 'Versión, fuentes y privacidad',
+  poisoning_call_now: 'Llama de inmediato y busca atención médica.',
+  poisoning_take_label: 'Lleva la etiqueta del producto al médico.',
+  poisoning_emergency: 'Emergencias',
+  poisoning_emergency_hint: 'Número nacional',
+  poisoning_sintox: 'SINTOX',
+  poisoning_sintox_hint: 'Información toxicológica',
+  poisoning_atox: 'ATOX',
+  poisoning_atox_hint: 'Información toxicológica, las 24 horas',
+  poisoning_call: 'Llamar al %{phoneNumber}',
+  poisoning_no_dialer: 'Este equipo no hace llamadas. Marca %{phoneNumber} desde otro teléfono.',
+  contact_request_type: 'Tipo de solicitud',
+  contact_brand: 'Alta de marca',
+  contact_correction: 'Corrección de datos',
+  contact_brand_intro:
+    'Si tu empresa tiene marcas registradas de uso agrícola, urbano, pecuario o veterinario, pide que las agreguemos al catálogo.',
+  contact_correction_intro:
+    '¿Falta un dato o no coincide con la etiqueta? Avísanos para corregirlo.',
+  contact_offer: 'El registro de marcas es gratuito hasta el %{date}.',
+  contact_brand_name: 'Empresa',
+  contact_correction_name: 'Producto',
+  contact_message: 'Mensaje',
+  contact_brand_hint:
+    'Incluye las marcas y sus números de registro. Podrás adjuntar las fichas técnicas en el correo.',
+  contact_correction_hint:
+    'Escribe lo que dice la etiqueta. Podrás adjuntar una foto en el correo.',
+  contact_privacy:
+    'Se abrirá tu app de correo con el mensaje listo. Fitoteca no guarda ni envía nada.',
+  contact_send: 'Enviar por correo',
+  contact_signature: 'Fitoteca %{appVersion}, catálogo %{version}',
+  contact_no_mail_title: 'No hay app de correo',
+  contact_no_mail:
+    'Escríbenos a esta dirección. Mantenla presionada para copiarla; tu mensaje sigue en el formulario.',
+  disclaimer_label_title: 'La etiqueta manda',
+  disclaimer_label:
+    'Los datos provienen de fichas técnicas y registros públicos, algunos de hace años, y no se han cotejado con envases vigentes. Si algo no coincide, sigue la etiqueta del envase y consulta a un ingeniero agrónomo o a un médico veterinario.',
+  disclaimer_registration_title: 'Estar en la lista no es un permiso',
+  disclaimer_registration:
+    'Fitoteca indica en qué fecha COFEPRIS tenía listado un registro. Desde entonces pudo vencer, cancelarse o restringirse. Nuestra lista de ingredientes prohibidos no es completa.',
+  disclaimer_residues_title: 'Límites de residuos',
+  disclaimer_residues:
+    'Cada límite indica la autoridad que lo fija. Los de la US EPA son de Estados Unidos, no de México. Que falte un dato no significa que no haya límite: confírmalo con tu comprador.',
+  disclaimer_calculator_title: 'Cálculos e intervalos',
+  disclaimer_calculator:
+    'Las mezclas y las fechas de reentrada y cosecha dependen de lo que captures. Calibra tu equipo y revisa las unidades antes de mezclar.',
+  disclaimer_brands_title: 'Marcas',
+  disclaimer_brands:
+    'Las marcas pertenecen a sus titulares. Fitoteca no recomienda ni vende productos, y no es una app de COFEPRIS.',
+  about_version: 'Versión %{version}',
+  about_privacy_title: 'Privacidad',
+  about_privacy:
+    'Sin cuentas, publicidad ni analítica. Tu bitácora y tus favoritos se quedan en este teléfono, fuera del respaldo en la nube. Al buscar actualizaciones solo se envía el número de versión del catálogo.',
+  about_coverage_title: 'Cobertura',
+  about_coverage:
+    'El registro oficial no publica dosis. Solo tienen tabla de usos los productos cuya ficha técnica tenemos.',
+  about_use_table_count: '%{countText} con tabla de usos',
+  about_sources_title: 'Fuentes',
+  about_sources:
+    'Un modelo de inteligencia artificial transcribió y clasificó los datos y emparejó los nombres. No se han cotejado con etiquetas vigentes.',
+  about_registry_label: 'Registros sanitarios',
+  about_registry: 'COFEPRIS: %{countText}, al %{date}',
+  about_registry_note:
+    'Consulta de Registros Sanitarios de Plaguicidas, Nutrientes Vegetales y LMR, recopilada por github.com/RenanRB/pesticide-catalogs.',
+  about_sheets_label: 'Fichas de los fabricantes',
+  about_undated: 'sin fecha',
+  about_residues_label: 'Límites máximos de residuos',
+  about_residues: '%{authority}: %{countText}, al %{date}',
+  about_residues_note: 'Los de la US EPA (40 CFR 180) no son límites mexicanos.',
+  about_prohibitions_label: 'Ingredientes prohibidos',
+  about_prohibitions: '%{source}: %{countText}, desde el %{date}',
+  about_prohibitions_note:
+    'El decreto de 2025, según la lista de La Jornada. Existen otras prohibiciones.',
+  about_groups_label: 'Grupos de resistencia',
+  about_groups: 'IRAC 11.5 (2026), FRAC 2024 y HRAC 2026',
+  about_cas_label: 'Números CAS',
+  about_cas: 'Compendio del BCPC (2020) y EFSA',
+  about_phones_label: 'Teléfonos de toxicología',
+  about_phones: 'Hojas de seguridad de Bayer (SINTOX) y UMFFAAC (ATOX)',
+  about_design_label: 'Tipografía e iconos',
+  about_design: 'DM Sans (OFL 1.1) y Lucide (ISC)',
+};
