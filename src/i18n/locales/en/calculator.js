@@ -1,1 +1,32 @@
-export default {};
+export default {
+  dose_label: 'Dose',
+  dose_unit: 'Unit',
+  dose_unit_title: 'Dose unit',
+  dose_basis_area: 'Per area',
+  dose_basis_water: 'Per volume of water',
+  dose_basis_head: 'Per animal',
+  dose_basis_liveWeight: 'Per live weight',
+  dose_per_ha: 'ha',
+  dose_per_m2: 'm²',
+  dose_per_head: 'head',
+  dose_area: 'Area',
+  dose_head_count: 'Animals',
+  dose_live_weight: 'Weight per animal',
+  dose_treated_unit: 'Measure',
+  dose_treated_unit_ha: 'ha',
+  dose_treated_unit_m2: 'm²',
+  dose_treated_unit_head: 'head',
+  dose_treated_unit_ha_hint: 'Hectares: fields and orchards',
+  dose_treated_unit_m2_hint: 'Square metres: gardens and buildings',
+  dose_treated_unit_head_hint: 'Number of animals',
+  dose_range_above_title: 'Dose above the label range',
+  dose_range_below_title: 'Dose below the label range',
+  dose_range_above: 'The maximum is %{limit}.',
+  dose_range_below: 'The minimum is %{limit}.',
+  dose_range_equivalent: 'Yours equals %{dose} %{unit}.',
+  dose_range_unit_title: 'Check the unit',
+  dose_range_dimension:
+    'The label gives the dose in %{unit}. Weight and volume are not interchangeable.',
+  dose_range_basis:
+    'The label gives the dose in %{unit}. These values are not enough to compare it with yours.',
+};

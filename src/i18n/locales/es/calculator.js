@@ -1,1 +1,32 @@
-export default {};
+export default {
+  dose_label: 'Dosis',
+  dose_unit: 'Unidad',
+  dose_unit_title: 'Unidad de la dosis',
+  dose_basis_area: 'Por superficie',
+  dose_basis_water: 'Por volumen de agua',
+  dose_basis_head: 'Por animal',
+  dose_basis_liveWeight: 'Por peso vivo',
+  dose_per_ha: 'ha',
+  dose_per_m2: 'm²',
+  dose_per_head: 'cabeza',
+  dose_area: 'Superficie',
+  dose_head_count: 'Animales',
+  dose_live_weight: 'Peso por animal',
+  dose_treated_unit: 'Medida',
+  dose_treated_unit_ha: 'ha',
+  dose_treated_unit_m2: 'm²',
+  dose_treated_unit_head: 'cabezas',
+  dose_treated_unit_ha_hint: 'Hectáreas: parcelas y huertas',
+  dose_treated_unit_m2_hint: 'Metros cuadrados: jardines e instalaciones',
+  dose_treated_unit_head_hint: 'Número de animales',
+  dose_range_above_title: 'Dosis mayor que la de la etiqueta',
+  dose_range_below_title: 'Dosis menor que la de la etiqueta',
+  dose_range_above: 'El máximo es %{limit}.',
+  dose_range_below: 'El mínimo es %{limit}.',
+  dose_range_equivalent: 'La tuya equivale a %{dose} %{unit}.',
+  dose_range_unit_title: 'Revisa la unidad',
+  dose_range_dimension:
+    'La etiqueta da la dosis en %{unit}. El peso y el volumen no son intercambiables.',
+  dose_range_basis:
+    'La etiqueta da la dosis en %{unit}. Con estos datos no se puede comparar con la tuya.',
+};
