@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
 import { findLatestRelease, findPayload } from './releaseStore.js';
 
@@ -15,12 +16,20 @@ export const createReleaseReader = (knex) => {
 
   let pendingLatestRelease = null;
 
+  const queryLatestRelease = async () => {
+    try {
+      // Lets the other requests of this event loop iteration join the query.
+      await setImmediate();
+      return await findLatestRelease(knex);
+    } finally {
+      pendingLatestRelease = null;
+    }
+  };
+
   return {
     /** Concurrent calls share one query. The result is not cached: a publish shows at once. */
     findLatestRelease: () => {
-      pendingLatestRelease ??= findLatestRelease(knex).finally(() => {
-        pendingLatestRelease = null;
-      });
+      pendingLatestRelease ??= queryLatestRelease();
       return pendingLatestRelease;
     },
     findPayload: (version) => payloadCache.fetch(version),
