@@ -22,6 +22,7 @@ export default [
     siteId TEXT REFERENCES sites (id) ON DELETE SET NULL,
     date TEXT NOT NULL,
     endTime TEXT,
+    treatmentKind TEXT NOT NULL,
     cropId TEXT,
     cropText TEXT,
     pestText TEXT,
@@ -55,10 +56,17 @@ export default [
     grazingDays TEXT,
     meatWithdrawalDays TEXT,
     milkWithdrawalDays TEXT,
+    withdrawalText TEXT,
+    restrictedUntil TEXT,
+    undatedIntervals TEXT,
     createdAt TEXT NOT NULL,
     updatedAt TEXT NOT NULL
   )`,
   'CREATE INDEX sitesByClient ON sites (clientId)',
   'CREATE INDEX logEntriesByClient ON logEntries (clientId, date, createdAt)',
-  'CREATE INDEX logEntriesBySite ON logEntries (siteId, date)',
+  'CREATE INDEX logEntriesBySite ON logEntries (siteId, clientId, date, createdAt)',
+  'CREATE INDEX logEntriesByRestriction ON logEntries (clientId, restrictedUntil)',
+  `CREATE INDEX logEntriesWithUndatedIntervals
+    ON logEntries (clientId, siteId, undatedIntervals, tradeName, date)
+    WHERE undatedIntervals IS NOT NULL`,
 ];

@@ -1,0 +1,11 @@
+export const CLIENT_KINDS = ['client', 'ranch', 'company'];
+
+/** What an application treats. It determines which intervals the entry must account for. */
+export const TREATMENT_KINDS = ['crop', 'pasture', 'animals', 'premises'];
+
+/** Interval value for "the label gives none", which only the user can record. */
+export const INTERVAL_NOT_ON_LABEL = 'notOnLabel';
+
+export const MAX_NAME_LENGTH = 80;
+export const MAX_TEXT_LENGTH = 300;
+export const MAX_NOTES_LENGTH = 2000;

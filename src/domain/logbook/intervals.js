@@ -1,0 +1,50 @@
+import { INTERVAL_NEVER } from '../catalog/constants.js';
+import { addCalendarDays, addElapsedHours, getEndInstant } from '../dates.js';
+
+/** The entry columns that hold an interval, in display order. */
+export const INTERVAL_FIELDS = [
+  'reentryHours',
+  'preHarvestDays',
+  'grazingDays',
+  'meatWithdrawalDays',
+  'milkWithdrawalDays',
+];
+
+const REQUIRED_FIELDS = {
+  crop: ['reentryHours', 'preHarvestDays'],
+  pasture: ['reentryHours', 'grazingDays'],
+  animals: ['meatWithdrawalDays', 'milkWithdrawalDays'],
+  premises: ['reentryHours'],
+};
+
+/** Tells whether an interval value is a number, as opposed to a keyword or unknown. */
+export const isNumericInterval = (value) => Boolean(value) && !Number.isNaN(Number(value));
+
+/**
+ * Lists the interval fields that apply to `entry`: those that its `treatmentKind` requires, and any
+ * other that has a value. A listed field without a value is unknown.
+ */
+export const listIntervalFields = (entry) =>
+  INTERVAL_FIELDS.filter(
+    (field) => Boolean(entry[field]) || REQUIRED_FIELDS[entry.treatmentKind].includes(field),
+  );
+
+/** Lists the interval fields that apply to `entry` and have no value. */
+export const listUnknownFields = (entry) =>
+  REQUIRED_FIELDS[entry.treatmentKind].filter((field) => !entry[field]);
+
+/** Lists the interval fields of `entry` that never end. */
+export const listPermanentFields = (entry) =>
+  INTERVAL_FIELDS.filter((field) => entry[field] === INTERVAL_NEVER);
+
+/**
+ * Returns the instant at which the numeric interval `entry[field]` ends, counted from `endTime` or
+ * else from the end of `date`.
+ */
+export const getIntervalEnd = (entry, field) => {
+  const start = getEndInstant(entry.date, entry.endTime);
+  const length = Number(entry[field]);
+  return field === 'reentryHours'
+    ? addElapsedHours(start, length)
+    : addCalendarDays(start, Math.ceil(length));
+};
