@@ -1,23 +1,13 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import Database from 'better-sqlite3';
+import { openSqliteConnection } from '../../catalog/openSqliteConnection.js';
 import { bindLikeAndroid } from '../../dev/standIns/androidBinding.js';
 
 const openConnection = (filePath) => {
-  const database = new Database(filePath);
-  // better-sqlite3 enables foreign keys by default; the phone's SQLite does not.
-  database.pragma('foreign_keys = OFF');
+  const connection = openSqliteConnection(filePath);
   return {
-    execute: async (sql, params) => {
-      const statement = database.prepare(sql);
-      const boundParams = bindLikeAndroid(sql, params);
-      return statement.reader
-        ? { rows: statement.all(boundParams), rowsAffected: 0 }
-        : { rows: [], rowsAffected: statement.run(boundParams).changes };
-    },
-    close: async () => {
-      database.close();
-    },
+    ...connection,
+    execute: async (sql, params) => connection.execute(sql, bindLikeAndroid(sql, params)),
   };
 };
 

@@ -1,0 +1,41 @@
+import { toRowArrays } from '../../src/domain/catalog/payload.js';
+import { formatNumber } from '../../src/domain/numbers.js';
+import { assertPublished, readRelease } from '../release.js';
+import { createSourcesOption } from '../sourcesOption.js';
+import { writeSnapshot } from '../writeSnapshot.js';
+import { compileCatalog } from './compileCatalog.js';
+import { formatReport } from './report/formatReport.js';
+
+const runCheck = (options) => {
+  console.log(formatReport(compileCatalog(options.sources).report));
+};
+
+const runBuild = async (options) => {
+  const { tables, report } = compileCatalog(options.sources);
+  const release = readRelease(options.sources);
+  if (options.release) assertPublished(release, tables);
+
+  const { version, publishedAt } = release;
+  await writeSnapshot(options.out, { version, publishedAt, tables: toRowArrays(tables) });
+  console.log(formatReport(report));
+  console.log(
+    `\nWrote version ${version}, ${formatNumber(tables.products.length)} products, to ${options.out}`,
+  );
+};
+
+/** Adds the `check` and `build` commands to a commander program. */
+export const registerCompileCommands = (program) => {
+  program
+    .command('check')
+    .description('compile the sources and print the report, writing nothing')
+    .addOption(createSourcesOption())
+    .action(runCheck);
+
+  program
+    .command('build')
+    .description('compile the sources into catalog.db and catalog.json')
+    .addOption(createSourcesOption())
+    .option('--out <directory>', 'output directory', 'build/catalog')
+    .option('--release', 'refuse sources that differ from release.json')
+    .action(runBuild);
+};

@@ -1,0 +1,53 @@
+import { foldText } from '../../../src/domain/text.js';
+import { splitList } from '../sourceCells.js';
+
+const CROP_LIST =
+  /\bcultivos?(?: de\b ?:?| ?:)(?<list>.*?)(?<terminator>[.*;]|(?=\bcultivos? de\b)|$)/g;
+const CROP_SEPARATOR = /(?:,| [ye] )(?![^(]*\))/;
+/** A condition that may govern every crop of a list, so that no single name can be trusted. */
+const LIST_CONDITION = /geneticamente|transgenic|tolerante|resistente|excepto/;
+const NEGATED_SENTENCE = /\b(no|excepto|prohibid[oa])\b[^.*;]*$/;
+
+const TECHNICAL_GRADE = /plantas? formuladoras?|grado tecnico/;
+const EXPORT = /exportacion/;
+const EXPORT_ONLY = /(exclusiv\w+|unicamente|solo) (para|de) (la |su )?exportacion/;
+
+const SCOPE_PATTERNS = {
+  agricultural: /\buso agricola/,
+  urban: /\buso (exclusivo )?(urbano|domestico|industrial|(en )?jardineria)/,
+  livestock: /\buso (exclusivo )?(pecuario|veterinario)/,
+};
+
+const findExclusion = (text, hasCrops) => {
+  if (TECHNICAL_GRADE.test(text)) return 'technical-grade material for formulating plants';
+  if (EXPORT_ONLY.test(text) || (EXPORT.test(text) && !hasCrops)) return 'for export only';
+  return null;
+};
+
+/**
+ * Reads the regulator's "Usos" text.
+ * @param {?string} usesText
+ * @returns {{cropNames: string[], truncatedName: ?string, scopes: string[], isRestricted: boolean,
+ *   exclusion: ?string}} `truncatedName` is the last name of a list that the regulator cut short
+ *   ("papa" may be "papaya"). `exclusion` is why the record is not a product for the field.
+ */
+export const parseRegistryUses = (usesText) => {
+  const text = foldText(usesText ?? '').replace(/\s+/g, ' ');
+  const cropNames = [];
+  let truncatedName = null;
+  for (const { groups, index } of text.matchAll(CROP_LIST)) {
+    if (NEGATED_SENTENCE.test(text.slice(0, index))) continue;
+    const { list, terminator } = groups;
+    const names = LIST_CONDITION.test(list) ? [list.trim()] : splitList(list, CROP_SEPARATOR);
+    const isTruncated = !terminator && text.endsWith(list) && !list.endsWith(',');
+    if (isTruncated) truncatedName = names.pop() ?? null;
+    cropNames.push(...names);
+  }
+  return {
+    cropNames,
+    truncatedName,
+    scopes: Object.keys(SCOPE_PATTERNS).filter((scope) => SCOPE_PATTERNS[scope].test(text)),
+    isRestricted: text.includes('uso restringido'),
+    exclusion: findExclusion(text, cropNames.length > 0),
+  };
+};

@@ -1,0 +1,42 @@
+import groupBy from 'lodash-es/groupBy.js';
+import lowerCase from 'lodash-es/lowerCase.js';
+import { formatNumber } from '../../../src/domain/numbers.js';
+
+const formatSection = (title, lines) => [title, ...lines.map((line) => `  ${line}`)].join('\n');
+
+const formatCounts = (counts) =>
+  Object.entries(counts).map(([name, count]) => `${lowerCase(name)}: ${formatNumber(count)}`);
+
+const formatCoverage = ([name, { count, total }]) => {
+  const percentage = total > 0 ? ` (${((100 * count) / total).toFixed(1)}%)` : '';
+  return `${lowerCase(name)}: ${formatNumber(count)} of ${formatNumber(total)}${percentage}`;
+};
+
+/** Entries that differ only in their row share a line. */
+const formatEntries = (entries) =>
+  Object.values(
+    groupBy(entries, ({ fileName, columnName, message }) => [fileName, columnName, message].join()),
+  ).map((sameEntries) => {
+    const [{ fileName, columnName, message }] = sameEntries;
+    const rowNumbers = [...new Set(sameEntries.map(({ rowNumber }) => rowNumber))];
+    const rows = `${rowNumbers.length === 1 ? 'row' : 'rows'} ${rowNumbers.join(' ')}`;
+    return `${fileName}, ${rows}${columnName ? `, column ${columnName}` : ''}: ${message}`;
+  });
+
+/** Formats the report of `compileCatalog` as text, with the summary figures last. */
+export const formatReport = ({
+  omissions,
+  conflicts,
+  warnings,
+  counts,
+  productsByType,
+  coverage,
+}) =>
+  [
+    formatSection(`Left out (${omissions.length})`, formatEntries(omissions)),
+    formatSection(`Conflicts (${conflicts.length})`, formatEntries(conflicts)),
+    formatSection(`Warnings (${warnings.length})`, formatEntries(warnings)),
+    formatSection('Counts', formatCounts(counts)),
+    formatSection('Products by type', formatCounts(productsByType)),
+    formatSection('Coverage', Object.entries(coverage).map(formatCoverage)),
+  ].join('\n\n');

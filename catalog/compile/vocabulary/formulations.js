@@ -1,0 +1,70 @@
+import countBy from 'lodash-es/countBy.js';
+import { foldText } from '../../../src/domain/text.js';
+import { createCellError, splitList } from '../sourceCells.js';
+import { createNameIndex } from './createNameIndex.js';
+
+/** Splits `Vital 80% P.H.` into `vital`, `80`, `ph`. A unit such as g/L stays one token. */
+const splitTokens = (text) =>
+  foldText(text)
+    .replaceAll('.', '')
+    .match(/[a-z/]+|\d+/g) ?? [];
+
+/** Creates the formulation vocabulary, with its three lookups: by name, trade name and code. */
+export const createFormulationVocabulary = (rows, codeRows) => {
+  const index = createNameIndex();
+  const formulationsBySuffix = new Map();
+
+  for (const row of rows) {
+    const formulation = { id: row.code.toUpperCase(), name: row.name_es, nameEn: row.name_en };
+    index.add(formulation, [row.code, row.name_es, row.name_en], row, 'code');
+    index.add(formulation, splitList(row.synonyms), row, 'synonyms');
+    for (const suffix of splitList(row.name_suffixes)) {
+      const key = splitTokens(suffix).join(' ');
+      formulationsBySuffix.set(key, [...(formulationsBySuffix.get(key) ?? []), formulation]);
+    }
+  }
+
+  const formulationsByCode = new Map();
+  for (const row of codeRows) {
+    const formulation = index.find(row.formulation);
+    if (!formulation) {
+      throw createCellError(row, 'formulation', `"${row.formulation}" is not in formulations.csv`);
+    }
+    formulationsByCode.set(Number(row.code), formulation);
+  }
+
+  /** Returns the formulations that the last suffix of `tradeName` can stand for. */
+  const findSuffixCandidates = (tradeName) => {
+    const tokens = splitTokens(tradeName);
+    for (let position = tokens.length - 1; position > 0; position -= 1) {
+      const [previousToken, token] = tokens.slice(position - 1);
+      // A single letter is a suffix only after a number: "5 G".
+      if (token.length === 1 && !/\d/.test(previousToken)) continue;
+      const candidates =
+        formulationsBySuffix.get(`${previousToken} ${token}`) ?? formulationsBySuffix.get(token);
+      if (candidates) return candidates;
+    }
+    return [];
+  };
+
+  return {
+    /** Returns the formulation for `PH`, `Polvo humectable` or `Polvo humectable (PH)`. */
+    findByName: (name) => index.find(name) ?? index.find(name.replace(/\(.*\)/, '')),
+    /** Returns the formulation that a registration number's code usually stands for. */
+    findByCode: (code) => formulationsByCode.get(code),
+    /**
+     * Returns the formulation that most of a registration's trade names state. `code` decides a tie
+     * and a suffix with two meanings (CS is a capsule suspension or a "concentrado soluble").
+     */
+    findByTradeNames: (tradeNames, code) => {
+      const selectCandidate = (candidates) =>
+        candidates.length === 1
+          ? candidates[0]
+          : candidates.find((candidate) => candidate === formulationsByCode.get(code));
+      const stated = tradeNames.map(findSuffixCandidates).map(selectCandidate).filter(Boolean);
+      const counts = countBy(stated, 'id');
+      const maxCount = Math.max(...Object.values(counts));
+      return selectCandidate([...new Set(stated)].filter(({ id }) => counts[id] === maxCount));
+    },
+  };
+};
