@@ -1,16 +1,29 @@
-import fs from 'node:fs';
-import path from 'node:path';
 import mapValues from 'lodash-es/mapValues.js';
-import Papa from 'papaparse';
-import { parseDecimal } from '../../src/domain/numbers.js';
-import { foldText } from '../../src/domain/text.js';
+import truncate from 'lodash-es/truncate.js';
+import { createCellParser } from './cellParsers.js';
+import { findCorruption, normalizeCellText } from './cellText.js';
+import { parseCsv } from './parseCsv.js';
+import { readSourceFile } from './readSourceFile.js';
 import { SourceError } from './SourceError.js';
 
-const CELL_PARSERS = {
-  text: (text) => text,
-  decimal: (text) => parseDecimal(text).value,
-  date: (text) => text.match(/^\d{4}(-\d{2}){0,2}$/)?.[0],
-  enum: (text, { values }) => values.find((value) => foldText(value) === foldText(text)),
+const MAX_QUOTED_LENGTH = 80;
+
+const quoteCell = (text) => JSON.stringify(truncate(text, { length: MAX_QUOTED_LENGTH }));
+
+const readColumn = ({ fileName, isLossyEncoding, columnIndexes, rows }, column, columnName) => {
+  const texts = rows.map(({ cells }) => normalizeCellText(cells[columnIndexes[columnName]] ?? ''));
+  const parseCell = createCellParser(column, texts);
+  const createError = (rowIndex, reason) =>
+    new SourceError({ fileName, rowNumber: rows[rowIndex].rowNumber, columnName, reason });
+
+  return texts.map((text, rowIndex) => {
+    if (text === '' && column.isRequired) throw createError(rowIndex, 'a value is required');
+    if (text === '') return null;
+    const corruption = findCorruption(text, { type: column.type, isLossyEncoding });
+    const { value, reason } = corruption ? { reason: corruption } : parseCell(text);
+    if (reason) throw createError(rowIndex, `${quoteCell(text)} ${reason}`);
+    return value;
+  });
 };
 
 /**
@@ -21,23 +34,14 @@ const CELL_PARSERS = {
  *   isRequired?: boolean, isOptionalColumn?: boolean}>} columns - `isRequired` forbids a blank
  *   cell; `isOptionalColumn` lets the file omit the column.
  * @returns {object[]} Rows keyed by column name, plus `rowNumber`.
+ * @throws {SourceError} For a file or cell that is invalid or ambiguous.
  */
 export const readTable = (directory, fileName, columns) => {
-  const [header, ...rows] = Papa.parse(fs.readFileSync(path.join(directory, fileName), 'utf8'), {
-    delimiter: ',',
-    skipEmptyLines: true,
-  }).data;
-
-  return rows.map((cells, index) => {
-    const rowNumber = index + 2;
-    const values = mapValues(columns, (column, columnName) => {
-      const text = cells[header.indexOf(columnName)]?.trim() ?? '';
-      if (text === '' && !column.isRequired) return null;
-      const value = CELL_PARSERS[column.type](text, column);
-      if (value) return value;
-      const reason = `"${text}" is not a valid ${column.type} value`;
-      throw new SourceError({ fileName, rowNumber, columnName, reason });
-    });
-    return { ...values, rowNumber };
-  });
+  const { text, isLossyEncoding } = readSourceFile(directory, fileName);
+  const table = { fileName, isLossyEncoding, ...parseCsv(text, fileName, columns) };
+  const valuesByColumn = mapValues(columns, (column, name) => readColumn(table, column, name));
+  return table.rows.map(({ rowNumber }, rowIndex) => ({
+    ...mapValues(valuesByColumn, (values) => values[rowIndex]),
+    rowNumber,
+  }));
 };
