@@ -1,0 +1,14 @@
+import { useEffect } from 'react';
+import { recordRecentView } from '../../services/recents/recentViews.js';
+import { useUserMutation } from '../queries.js';
+
+/** Adds `productId` to the recently viewed products. A failure does not interrupt reading. */
+export const useRecordRecentView = (productId) => {
+  const { mutate } = useUserMutation(recordRecentView, {
+    invalidates: ['recents'],
+    meta: { isErrorHandled: true },
+  });
+  useEffect(() => {
+    if (productId) mutate(productId);
+  }, [mutate, productId]);
+};

@@ -1,0 +1,44 @@
+import { raw, sqltag as sql } from 'sql-template-tag';
+import { MATCH_RANKS } from '../../domain/search/searchQuery.js';
+import { PRODUCT_SUMMARY_COLUMNS, PRODUCT_SUMMARY_JOINS } from '../catalog/productSummary.js';
+
+/** Runs a statement built with the `sql` tag and returns its rows. */
+export const runQuery = (catalog, statement) => catalog.query(statement.sql, statement.values);
+
+/** Writes an integer into the SQL text, because Android binds every SELECT parameter as a string. */
+export const inlineInteger = (value) => raw(String(Math.trunc(value)));
+
+/** Builds the clause that selects one page of rows. */
+export const buildPageSql = ({ limit, offset = 0 }) =>
+  sql`LIMIT ${inlineInteger(limit)} OFFSET ${inlineInteger(offset)}`;
+
+/** Builds the `MATCH_RANKS` value of a row that has `searchKey` and `searchWords` columns. */
+export const buildRankSql = ({ key, words }) => sql`CASE
+  WHEN searchKey = ${key} THEN ${inlineInteger(MATCH_RANKS.exact)}
+  WHEN instr(searchKey, ${key}) = 1 THEN ${inlineInteger(MATCH_RANKS.prefix)}
+  WHEN instr(searchWords, ${words}) THEN ${inlineInteger(MATCH_RANKS.wordPrefix)}
+  WHEN instr(searchKey, ${key}) THEN ${inlineInteger(MATCH_RANKS.substring)}
+  ELSE ${inlineInteger(MATCH_RANKS.otherFields)} END`;
+
+/** The order of every product list. `sortOrder` is the alphabetical position. */
+const PRODUCT_ORDER = raw('ORDER BY matchRank, hasUseTable DESC, sortOrder');
+
+/**
+ * Returns one page of product summaries. Only the rows of that page are joined to their details.
+ * @param {object} catalog - The catalog database.
+ * @param {object} matches - A SELECT of `sortOrder`, `hasUseTable`, `matchRank`, and the `cropId`
+ *   and `pestId` of the use that matched, or NULL.
+ * @param {{limit: number, offset?: number}} page - The rows to return.
+ */
+export const queryProductPage = (catalog, matches, page) =>
+  runQuery(
+    catalog,
+    sql`SELECT ${raw(PRODUCT_SUMMARY_COLUMNS)}, page.sortOrder AS sortOrder, matchRank,
+      cropId, crops.name AS cropName, crops.nameEn AS cropNameEn, pestId, pests.name AS pestName
+    FROM (${matches} ${PRODUCT_ORDER} ${buildPageSql(page)}) AS page
+    CROSS JOIN products ON products.sortOrder = page.sortOrder
+    ${raw(PRODUCT_SUMMARY_JOINS)}
+    LEFT JOIN crops ON crops.id = cropId
+    LEFT JOIN pests ON pests.id = pestId
+    ${PRODUCT_ORDER}`,
+  );
