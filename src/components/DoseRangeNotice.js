@@ -7,19 +7,14 @@ import Notice from './Notice.js';
 
 const describeCheck = ({ status, range, equivalentDose }, application, t) => {
   const unit = formatDoseUnit(range.doseUnit, t);
-  if (status === 'dimensionMismatch') {
-    return { title: t('dose_range_unit_title'), message: t('dose_range_dimension', { unit }) };
-  }
-  if (status === 'notConvertible') {
-    return { title: t('dose_range_unit_title'), message: t('dose_range_basis', { unit }) };
-  }
+  if (!equivalentDose) return t(`dose_range_${status}`, { unit });
   const limitDose = status === 'above' ? range.max : range.min;
   const limit = formatDose({ dose: limitDose, doseUnit: range.doseUnit }, t);
   const sentences = [t(`dose_range_${status}`, { limit })];
   if (application.doseUnit !== range.doseUnit) {
     sentences.push(t('dose_range_equivalent', { dose: formatRoundedNumber(equivalentDose), unit }));
   }
-  return { title: t(`dose_range_${status}_title`), message: sentences.join(' ') };
+  return sentences.join(' ');
 };
 
 /** Warns when the dose of an `Application` is outside the range of `use`, a catalog use row. */
@@ -33,8 +28,9 @@ const DoseRangeNotice = ({ use, application }) => {
     <Notice
       kind='warning'
       role='alert'
+      title={t(`dose_range_${check.status}_title`)}
+      message={describeCheck(check, application, t)}
       testID='DoseRangeNotice'
-      {...describeCheck(check, application, t)}
     />
   );
 };

@@ -35,6 +35,10 @@ export const getDoseBasis = (doseUnit) => parseDoseUnit(doseUnit).basis;
 /** Returns the treated units that `doseUnit` can be applied to, the default first. */
 export const getTreatedUnits = (doseUnit) => TREATED_UNITS_BY_BASIS[getDoseBasis(doseUnit)];
 
+/** Tells whether a dose in `doseUnit` can be applied to a quantity in `treatedUnit`. */
+export const areUnitsCompatible = (doseUnit, treatedUnit) =>
+  getTreatedUnits(doseUnit).includes(treatedUnit);
+
 /** Formats a stored dose unit with the translate function `t`: `mL/100 L`, `g/m²`, `mL/cabeza`. */
 export const formatDoseUnit = (doseUnit, t) => {
   const { amountUnit, basisQuantity, basisUnit } = parseDoseUnit(doseUnit);

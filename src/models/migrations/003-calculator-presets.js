@@ -2,6 +2,9 @@ export default [
   `CREATE TABLE calcPresets (
     id TEXT PRIMARY KEY NOT NULL,
     name TEXT NOT NULL,
+    productId TEXT,
+    useId TEXT,
+    tradeName TEXT,
     dose TEXT NOT NULL,
     doseUnit TEXT NOT NULL,
     treatedQuantity TEXT NOT NULL,
