@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import memoize from 'lodash-es/memoize.js';
 import { foldText, splitWords, toSearchKey } from '../../src/domain/text.js';
 
 /** Returns a URL-safe id: `'Caña de azúcar'` gives `'cana-de-azucar'`. */
@@ -21,12 +22,14 @@ export const toTradeNameKey = (tradeName) =>
 export const toRegistrationKey = (registrationNo) =>
   /\d/.test(registrationNo ?? '') ? toSearchKey(registrationNo) : null;
 
+const getIdSuffix = memoize((registrationNo) => {
+  const registrationKey = toRegistrationKey(registrationNo);
+  return registrationKey ? `-${computeShortHash(registrationKey)}` : '';
+});
+
 /**
  * Returns the URL-safe id of a trade name under a registration. Phones store these ids in
  * favourites and logbooks, so the result for a given input must never change.
  */
-export const toProductId = (tradeName, registrationNo) => {
-  const registrationKey = toRegistrationKey(registrationNo);
-  const nameKey = toTradeNameKey(tradeName);
-  return registrationKey ? `${nameKey}-${computeShortHash(registrationKey)}` : nameKey;
-};
+export const toProductId = (tradeName, registrationNo) =>
+  toTradeNameKey(tradeName) + getIdSuffix(registrationNo);

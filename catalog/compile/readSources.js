@@ -1,6 +1,7 @@
 import mapValues from 'lodash-es/mapValues.js';
 import { CROP_KINDS, PEST_KINDS } from '../../src/domain/catalog/constants.js';
 import { readTable } from '../read/readTable.js';
+import { createCellError } from './sourceCells.js';
 
 const text = { type: 'text' };
 const date = { type: 'date' };
@@ -169,8 +170,20 @@ export const SOURCE_TABLES = {
   },
 };
 
+/** What people type in a cell that has no value. */
+const PLACEHOLDER = /^([-–—]+|n[/.][ad]\.?|s\/n|no aplica|no disponible|none)$/i;
+
+const readSource = (sourcesDirectory, { fileName, columns }) =>
+  readTable(sourcesDirectory, fileName, columns).map((cells) => {
+    const row = { ...cells, fileName };
+    for (const [columnName, { isRequired }] of Object.entries(columns)) {
+      if (!PLACEHOLDER.test(row[columnName])) continue;
+      if (isRequired) throw createCellError(row, columnName, 'a value is required');
+      row[columnName] = null;
+    }
+    return row;
+  });
+
 /** Reads every source table. Each row also has the `fileName` and `rowNumber` that locate it. */
 export const readSources = (sourcesDirectory) =>
-  mapValues(SOURCE_TABLES, ({ fileName, columns }) =>
-    readTable(sourcesDirectory, fileName, columns).map((row) => ({ ...row, fileName })),
-  );
+  mapValues(SOURCE_TABLES, (table) => readSource(sourcesDirectory, table));

@@ -1,3 +1,6 @@
+import capitalize from 'lodash-es/capitalize.js';
+import upperFirst from 'lodash-es/upperFirst.js';
+
 const LETTER_RUN = /\p{L}+(?:['’]\p{L})?/gu;
 const VOWEL = /[aeiouyáéíóúäëïöü]/i;
 const CONCENTRATION_UNIT = /(?<!\p{L})g\/\s?(l|kg)(?!\p{L})/giu;
@@ -13,16 +16,18 @@ const isCode = (word) => word.length <= MAX_CODE_LENGTH || !VOWEL.test(word);
 export const createDisplayCaser = (fixedWords) => {
   const fixedWordsByKey = new Map(fixedWords.map((word) => [word.toUpperCase(), word]));
 
-  const convertWord = (word) => {
+  const convertWord = (word, offset, name) => {
+    if (/[a-z]/.test(word) && /[A-Z]/.test(word)) return word;
     const upperCaseWord = word.toUpperCase();
-    if (word !== upperCaseWord && word !== word.toLowerCase()) return word;
-    if (fixedWordsByKey.has(upperCaseWord)) return fixedWordsByKey.get(upperCaseWord);
-    return isCode(word) ? upperCaseWord : upperCaseWord[0] + word.slice(1).toLowerCase();
+    const fixedWord = fixedWordsByKey.get(upperCaseWord);
+    // A lower-case exception is a connector, and only between words: "con", but "Tri-Con".
+    const isBetweenWords = name[offset - 1] === ' ' && name[offset + word.length] === ' ';
+    if (fixedWord) return isBetweenWords ? fixedWord : upperFirst(fixedWord);
+    return isCode(word) ? upperCaseWord : capitalize(word);
   };
 
   return (name) =>
     name
       .replace(LETTER_RUN, convertWord)
-      .replace(CONCENTRATION_UNIT, (_match, unit) => (unit.toUpperCase() === 'L' ? 'g/L' : 'g/kg'))
-      .replace(/^\p{Ll}/u, (letter) => letter.toUpperCase());
+      .replace(CONCENTRATION_UNIT, (_match, unit) => (unit.toUpperCase() === 'L' ? 'g/L' : 'g/kg'));
 };

@@ -8,6 +8,7 @@ const FULL_SEGMENT_COUNT = 4;
 const MAX_PERCENTAGE = 100;
 
 const SCOPES_BY_SEGMENT = {
+  FOR: 'agricultural',
   URB: 'urban',
   DOM: 'urban',
   JAR: 'urban',
@@ -50,7 +51,8 @@ export const parseRegistrationNo = (registrationNo) => {
 
   const isMixture = letterSegments.includes('MEZC');
   const classCodes = letterSegments.filter((segment) => !NON_CLASS_SEGMENTS.includes(segment));
-  const mixtureClass = isMixture && MIXTURE_CLASSES[codeSegments[0]?.slice(0, 2)];
+  const ingredientCode = codeSegments[0]?.replace(/^0(?=\d{4})/, '');
+  const mixtureClass = isMixture && MIXTURE_CLASSES[ingredientCode?.slice(0, 2)];
   if (classCodes.length === 0 && mixtureClass) classCodes.push(mixtureClass);
 
   const scopes = letterSegments.map((segment) => SCOPES_BY_SEGMENT[segment]).filter(Boolean);

@@ -6,7 +6,7 @@ const CROP_LIST =
 const CROP_SEPARATOR = /(?:,| [ye] )(?![^(]*\))/;
 /** A condition that may govern every crop of a list, so that no single name can be trusted. */
 const LIST_CONDITION = /geneticamente|transgenic|tolerante|resistente|excepto/;
-const NEGATED_SENTENCE = /\b(no|excepto|prohibid[oa])\b[^.*;]*$/;
+const NEGATED_SENTENCE = /\b(no (se )?(apli[cq]|us[ae]|utili[zc])|excepto|prohibid)[^.*;]*$/;
 
 const TECHNICAL_GRADE = /plantas? formuladoras?|grado tecnico/;
 const EXPORT = /exportacion/;
@@ -27,25 +27,25 @@ const findExclusion = (text, hasCrops) => {
 /**
  * Reads the regulator's "Usos" text.
  * @param {?string} usesText
- * @returns {{cropNames: string[], truncatedName: ?string, scopes: string[], isRestricted: boolean,
- *   exclusion: ?string}} `truncatedName` is the last name of a list that the regulator cut short
+ * @returns {{cropNames: string[], unterminatedName: ?string, scopes: string[], isRestricted: boolean,
+ *   exclusion: ?string}} `unterminatedName` is the last name of a list that may be cut short
  *   ("papa" may be "papaya"). `exclusion` is why the record is not a product for the field.
  */
 export const parseRegistryUses = (usesText) => {
   const text = foldText(usesText ?? '').replace(/\s+/g, ' ');
   const cropNames = [];
-  let truncatedName = null;
+  let unterminatedName = null;
   for (const { groups, index } of text.matchAll(CROP_LIST)) {
     if (NEGATED_SENTENCE.test(text.slice(0, index))) continue;
     const { list, terminator } = groups;
     const names = LIST_CONDITION.test(list) ? [list.trim()] : splitList(list, CROP_SEPARATOR);
-    const isTruncated = !terminator && text.endsWith(list) && !list.endsWith(',');
-    if (isTruncated) truncatedName = names.pop() ?? null;
+    const isUnterminated = !terminator && text.endsWith(list) && !list.endsWith(',');
+    if (isUnterminated) unterminatedName = names.pop() ?? null;
     cropNames.push(...names);
   }
   return {
     cropNames,
-    truncatedName,
+    unterminatedName,
     scopes: Object.keys(SCOPE_PATTERNS).filter((scope) => SCOPE_PATTERNS[scope].test(text)),
     isRestricted: text.includes('uso restringido'),
     exclusion: findExclusion(text, cropNames.length > 0),

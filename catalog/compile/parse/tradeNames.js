@@ -23,7 +23,7 @@ const CONJUNCTION = /(?<=[A-Z\d%.]) y (?=[A-Z]{2})(?![^(]*\))/g;
 /** Removes trademark signs, quotation marks and repeated spaces from a trade name. */
 export const cleanTradeName = (text) =>
   text
-    .replace(/[®™]/g, ' ')
+    .replace(/[®™](?=[\p{L}\d])/gu, ' ')
     .replace(DECORATION, '')
     .replace(/[–—_]/g, '-')
     .replace(/\s+/g, ' ')

@@ -1,3 +1,4 @@
+import { SourceError } from '../../read/SourceError.js';
 import { toProductId, toRegistrationKey } from '../keys.js';
 import { createCellError } from '../sourceCells.js';
 
@@ -23,7 +24,7 @@ const listDistinctProducts = (records, report) => {
         throw createCellError(record.row, 'trade_name', reason);
       }
       if (previous && !isFromSheet(product)) {
-        report.addOmission(record.row, 'a trade name that its registration already has');
+        report.addOmission(record.row, 'a repeat of a trade name; the name is listed once');
       } else {
         productsById.set(product.id, product);
       }
@@ -109,5 +110,8 @@ const applyRenames = (products, renameRows, report) => {
 /** Returns `{id, tradeName, record}` for each product, after withdrawals and renames. */
 export const buildProducts = (records, { withdrawn, renames }, report) => {
   const products = applyWithdrawals(listDistinctProducts(records, report), withdrawn, report);
+  if (products.length === 0) {
+    throw new SourceError({ fileName: 'registry.csv', reason: 'the sources give no product' });
+  }
   return applyRenames(products, renames, report);
 };

@@ -2,12 +2,12 @@ import { closest } from 'fastest-levenshtein';
 import { toRegistrationKey, toTradeNameKey } from '../keys.js';
 import { normalizeRegistrationNo } from '../parse/registrationNumber.js';
 import {
-  readSheetComposition,
   readSheetReentryHours,
   readSheetScopes,
   readSheetToxRatings,
   readSheetTypes,
 } from '../parse/sheetCells.js';
+import { readSheetComposition } from '../parse/sheetComposition.js';
 import { cleanTradeName } from '../parse/tradeNames.js';
 import { createCellError } from '../sourceCells.js';
 

@@ -10,9 +10,7 @@ const CANCELLED_NAME = /\b(cancelad|revocad)[oa]\b/i;
 const findExclusion = ({ row, registrationKey, tradeNames, uses, validity }) => {
   if (!registrationKey) return 'no registration number';
   if (validity.status === 'cancelled') return `validity is "${row.validity}"`;
-  if (validity.validUntil && validity.validUntil < row.listed_on) {
-    return `expired on ${validity.validUntil}`;
-  }
+  if (validity.status === 'expired') return `expired on ${validity.validUntil}`;
   if (CANCELLED_NAME.test(row.trade_names)) return 'its trade name says that it is cancelled';
   if (uses.exclusion) return uses.exclusion;
   if (tradeNames.length === 0) return 'no trade name';
@@ -29,7 +27,7 @@ export const readListings = (rows, vocabularies, report) =>
       registrationKey: toRegistrationKey(row.registration_no),
       tradeNames: vocabularies.tradeNames.resolve(row),
       uses: parseRegistryUses(row.uses),
-      validity: parseValidity(row.validity),
+      validity: parseValidity(row.validity, row.listed_on),
     };
     const exclusion = findExclusion(listing);
     if (exclusion) report.addOmission(row, `${listing.registrationNo}: ${exclusion}`);

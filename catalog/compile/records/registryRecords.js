@@ -22,15 +22,19 @@ const readRatings = (row, report) => {
 };
 
 const readCrops = ({ row, uses }, { crops }, report) => {
-  if (uses.truncatedName) {
-    const message = `the text may be cut short at "${uses.truncatedName}", so that crop is not listed`;
+  const { cropNames, unterminatedName } = uses;
+  const names = [...cropNames];
+  if (unterminatedName && crops.isPrefixOfOtherName(unterminatedName)) {
+    const message = `the text may be cut short at "${unterminatedName}", so that crop is not listed`;
     report.addWarning(row, 'uses', `${message}; end the list with a point if it is whole`);
+  } else if (unterminatedName) {
+    names.push(unterminatedName);
   }
-  for (const name of uses.cropNames.filter((cropName) => !crops.find(cropName))) {
+  for (const name of names.filter((cropName) => !crops.find(cropName))) {
     const message = `"${name}" is not in crops.csv and is not listed`;
     report.addWarning(row, 'uses', `${message}; add it there, as a row or as a synonym`);
   }
-  return uses.cropNames.map(crops.find).filter(Boolean);
+  return names.map(crops.find).filter(Boolean);
 };
 
 const deriveScopes = (parsedNumber, listings) => {

@@ -1,5 +1,6 @@
 import partition from 'lodash-es/partition.js';
 import sumBy from 'lodash-es/sumBy.js';
+import uniqBy from 'lodash-es/uniqBy.js';
 import { PRODUCT_TYPES } from '../../../src/domain/catalog/constants.js';
 
 const measureCoverage = (rows, isCovered) => ({
@@ -11,7 +12,12 @@ const collectRecordIds = (rows) => new Set(rows.map(({ recordId }) => recordId))
 
 /** Returns the row counts, the product count of each type, and `{count, total}` coverage figures. */
 export const summarizeCatalog = (tables) => {
-  const [sheets, registrations] = partition(tables.records, { sourceKind: 'manufacturerSheet' });
+  const [sheets, registryRecords] = partition(tables.records, { sourceKind: 'manufacturerSheet' });
+  // A registration whose every name has a sheet has no registry record of its own.
+  const registrations = uniqBy(
+    [...registryRecords, ...sheets].filter(({ listedOn }) => listedOn),
+    'registrationKey',
+  );
   const idsWithGroup = collectRecordIds(tables.recordGroups);
   const idsWithConcentration = collectRecordIds(
     tables.recordIngredients.filter(({ concentration }) => concentration),

@@ -3,6 +3,7 @@ import { selectFittingGroups } from './resistanceGroups.js';
 
 const TYPES_BY_CLASS = { HEDE: 'herbicide', FUNG: 'fungicide', NEMA: 'nematicide' };
 const CLASSES_BY_SCHEME = { HRAC: 'HEDE', FRAC: 'FUNG', IRAC: 'INAC' };
+const MICROBIAL_GROUPS = ['IRAC 11', 'IRAC 31'];
 
 /** Returns the distinct `types` in catalog order. `other` stands only when nothing else does. */
 export const normalizeTypes = (types) => {
@@ -22,10 +23,12 @@ const getIngredientTypes = (ingredient) => {
   return scheme && !otherScheme ? getClassTypes(CLASSES_BY_SCHEME[scheme], [ingredient]) : [];
 };
 
-/** Only a numbered group proves a type: oils, extracts and multi-site actives have several uses. */
+const isChemicalGroup = ({ code, rotationKey }) =>
+  /^\d/.test(code) && !MICROBIAL_GROUPS.includes(rotationKey);
+
+/** Only a numbered chemical group proves a type: oils, microbes and multi-sites have several. */
 const contradictsTypes = (ingredient, types) =>
-  ingredient.groups.some(({ code }) => /^\d/.test(code)) &&
-  selectFittingGroups(ingredient, types).length === 0;
+  ingredient.groups.some(isChemicalGroup) && selectFittingGroups(ingredient, types).length === 0;
 
 /**
  * Returns the types of a registration. They come from the class codes of its number, or from its

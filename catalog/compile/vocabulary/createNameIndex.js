@@ -10,6 +10,7 @@ import { createCellError } from '../sourceCells.js';
 export const createNameIndex = (toKey = toSearchKey) => {
   const itemsByKey = new Map();
   const getKey = memoize(toKey);
+  const find = (name) => itemsByKey.get(getKey(name))?.entry;
 
   return {
     /** Adds `names` for `entry`, which `row` defines. A name of another entry is an error. */
@@ -24,7 +25,12 @@ export const createNameIndex = (toKey = toSearchKey) => {
       }
     },
     /** Returns the entry of `name`, or undefined. */
-    find: (name) => itemsByKey.get(getKey(name))?.entry,
+    find,
+    /** Tells whether a name of another entry starts with `name`. */
+    isPrefixOfOtherName: (name) =>
+      [...itemsByKey].some(
+        ([key, { entry }]) => key.startsWith(getKey(name)) && entry !== find(name),
+      ),
     /** Returns the known name with the smallest edit distance to `name`. */
     findClosestName: (name) => itemsByKey.get(closest(getKey(name), [...itemsByKey.keys()]))?.name,
   };

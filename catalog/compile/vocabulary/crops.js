@@ -49,6 +49,7 @@ export const createCropVocabulary = (rows, report) => {
 
   return {
     find: index.find,
+    isPrefixOfOtherName: index.isPrefixOfOtherName,
     /** Returns the crop in the `crop` cell of `row`. An unknown one is added and reported. */
     resolve: (row, defaultKind = 'plant') => index.find(row.crop) ?? addCrop(row, defaultKind),
   };

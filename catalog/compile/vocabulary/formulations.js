@@ -54,14 +54,18 @@ export const createFormulationVocabulary = (rows, codeRows) => {
     findByCode: (code) => formulationsByCode.get(code),
     /**
      * Returns the formulation that most of a registration's trade names state. `code` decides a tie
-     * and a suffix with two meanings (CS is a capsule suspension or a "concentrado soluble").
+     * and a suffix with two meanings (CS is a capsule suspension or a "concentrado soluble"). It
+     * also overrules a name without a strength, whose ending may be no suffix ("Polafix-PH").
      */
     findByTradeNames: (tradeNames, code) => {
-      const selectCandidate = (candidates) =>
-        candidates.length === 1
+      const codeFormulation = formulationsByCode.get(code);
+      const selectCandidate = (candidates, needsConfirmation = false) =>
+        candidates.length === 1 && !(needsConfirmation && codeFormulation)
           ? candidates[0]
-          : candidates.find((candidate) => candidate === formulationsByCode.get(code));
-      const stated = tradeNames.map(findSuffixCandidates).map(selectCandidate).filter(Boolean);
+          : candidates.find((candidate) => candidate === codeFormulation);
+      const stated = tradeNames
+        .map((name) => selectCandidate(findSuffixCandidates(name), !/\d/.test(name)))
+        .filter(Boolean);
       const counts = countBy(stated, 'id');
       const maxCount = Math.max(...Object.values(counts));
       return selectCandidate([...new Set(stated)].filter(({ id }) => counts[id] === maxCount));

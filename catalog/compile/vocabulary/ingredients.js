@@ -1,30 +1,18 @@
-import { RESISTANCE_SCHEMES } from '../../../src/domain/catalog/constants.js';
 import { toSearchKey } from '../../../src/domain/text.js';
 import { toSlug } from '../keys.js';
-import { parseGroupCode } from '../rules/resistanceGroups.js';
+import { readCasNo, readGroups } from '../parse/ingredientCells.js';
 import { createCellError, splitList } from '../sourceCells.js';
 import { createNameIndex } from './createNameIndex.js';
 
 const RESTRICTED_USE_KEY = 'usorestringido';
 
-const readGroups = (row) =>
-  RESISTANCE_SCHEMES.flatMap((scheme) => {
-    const columnName = scheme.toLowerCase();
-    return splitList(row[columnName], /[/|,;+]/).map((code) => {
-      const group = parseGroupCode(scheme, code);
-      if (group) return group;
-      const reason = `"${row[columnName]}" is not a group code such as 3A, M 01, UN or 6|24`;
-      throw createCellError(row, columnName, reason);
-    });
-  });
-
-const createIngredient = (row, groups) => ({
+const createIngredient = (row) => ({
   id: toSlug(row.id),
   name: row.name_es,
   nameEn: row.name_en,
-  casNo: row.cas ?? null,
+  casNo: readCasNo(row),
   prohibitedSince: null,
-  groups,
+  groups: readGroups(row),
   isHazardous: false,
   // The types that the ingredient gives a product of the insecticide and acaricide class.
   arthropodTypes: ['insecticide'],
@@ -39,8 +27,8 @@ export const createIngredientVocabulary = (sources, report) => {
 
   const listNameKeys = (row) => [row.id, row.name_es, row.name_en].filter(Boolean).map(toSearchKey);
 
-  const addIngredient = (row, groups) => {
-    const ingredient = createIngredient(row, groups);
+  const addIngredient = (row) => {
+    const ingredient = createIngredient(row);
     idIndex.add(ingredient, [row.id], row, 'id');
     for (const key of listNameKeys(row)) {
       if (!ingredientsByName.has(key)) ingredientsByName.set(key, ingredient);
@@ -81,12 +69,12 @@ export const createIngredientVocabulary = (sources, report) => {
       .map(findIngredients)
       .filter((ingredients) => ingredients?.length === 1)
       .flat();
-    for (const ingredient of matches.length > 0 ? matches : [addIngredient(row, [])]) {
+    for (const ingredient of matches.length > 0 ? matches : [addIngredient(row)]) {
       ingredient.prohibitedSince = row.since;
     }
   };
 
-  sources.ingredients.forEach((row) => addIngredient(row, readGroups(row)));
+  sources.ingredients.forEach(addIngredient);
   sources.ingredientSpellings.forEach(addSpelling);
   sources.prohibited.forEach(addProhibition);
   for (const row of sources.hazardousIngredients) {
