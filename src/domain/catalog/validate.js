@@ -1,5 +1,6 @@
 import noop from 'lodash-es/noop.js';
-import { CATALOG_TABLES } from './tables.js';
+import { CATALOG_SCHEMA_VERSION, CATALOG_TABLES } from './tables.js';
+import { UpdateError } from './UpdateError.js';
 
 const ROWS_PER_BATCH = 500;
 
@@ -67,6 +68,16 @@ const createRowChecks = (tables, tableName) => {
       createDuplicateFinder(keyNames, Object.keys(columnsByName)),
     ),
   ];
+};
+
+/** Throws an `UpdateError` unless this app can read catalogs of `schemaVersion`. */
+export const assertSupportedSchema = (schemaVersion) => {
+  if (schemaVersion !== CATALOG_SCHEMA_VERSION) {
+    throw new UpdateError(
+      'unsupportedSchema',
+      `Catalog schemaVersion is ${schemaVersion}, expected ${CATALOG_SCHEMA_VERSION}`,
+    );
+  }
 };
 
 /**

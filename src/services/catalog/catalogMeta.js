@@ -1,18 +1,15 @@
-import { CATALOG_SCHEMA_VERSION } from '../../domain/catalog/tables.js';
+import { assertSupportedSchema } from '../../domain/catalog/validate.js';
 
 /** Returns `{version, publishedAt, productCount, schemaVersion}`. */
 export const getCatalogMeta = (catalog) => catalog.queryOne('SELECT * FROM catalogMeta');
 
-/** Rejects unless `database` holds a complete catalog in the supported schema. */
+/** Returns the version of the catalog in `database`. Rejects if it is incomplete or unsupported. */
 export const verifyCatalogDatabase = async (database) => {
   const meta = await getCatalogMeta(database);
-  if (meta?.schemaVersion !== CATALOG_SCHEMA_VERSION) {
-    throw new Error(
-      `Catalog schemaVersion is ${meta?.schemaVersion}, expected ${CATALOG_SCHEMA_VERSION}`,
-    );
-  }
+  assertSupportedSchema(meta?.schemaVersion);
   const { rowCount } = await database.queryOne('SELECT count(*) AS rowCount FROM products');
   if (rowCount === 0 || rowCount !== meta.productCount) {
     throw new Error(`Catalog has ${rowCount} product rows, expected ${meta.productCount}`);
   }
+  return meta.version;
 };

@@ -4,65 +4,82 @@ import { initializeDatabase } from '../database/createDatabase.js';
 import { isCorruptionError } from '../database/sql.js';
 import { verifyCatalogDatabase } from './catalogMeta.js';
 
-/** Settings key of `{fileName, version}`. Writing it is the atomic switch between catalog files. */
-const ACTIVE_CATALOG_KEY = 'activeCatalog';
-const FILE_NAMES = ['catalog-a.db', 'catalog-b.db'];
+/** Settings key of the active file's name. Writing it is the atomic switch between catalogs. */
+const ACTIVE_FILE_KEY = 'activeCatalogFile';
+
+/** One file is active, and an update is written to the other. */
+export const CATALOG_FILE_NAMES = ['catalog-a.db', 'catalog-b.db'];
+
+const getOtherFileName = (fileName) => CATALOG_FILE_NAMES.find((name) => name !== fileName);
+
+/** Opens `fileName` with `openConnection`, runs `populate(database)` and verifies the result. */
+const openCatalogFile = async (fileName, openConnection, populate = noop) => {
+  let version;
+  const database = await initializeDatabase(await openConnection(fileName), async (opened) => {
+    await populate(opened);
+    version = await verifyCatalogDatabase(opened);
+  });
+  return { fileName, version, database, pendingReads: new Set() };
+};
+
+const runRead = async ({ database, pendingReads }, callback) => {
+  const result = callback(database);
+  pendingReads.add(result);
+  try {
+    return await result;
+  } finally {
+    pendingReads.delete(result);
+  }
+};
 
 /**
  * Opens the higher of the stored and the bundled catalog, and restores a damaged one from the
  * bundle. The store has `query` and `queryOne` for single statements, and `read` for several.
  */
 export const openCatalogStore = async ({ sqlite, settings, bundledVersion }) => {
-  /** @type {{fileName: string, version: number, database: object, reads: Set<Promise>}} */
-  let active = null;
   const runExclusive = createMutex();
+  const switchListeners = new Set();
+  let active = null;
+  let previousFileRemoval = null;
 
-  const retireCatalog = async ({ fileName, database, reads }) => {
-    await Promise.allSettled([...reads]);
+  const removeCatalogFile = async ({ fileName, database, pendingReads }) => {
+    await Promise.allSettled([...pendingReads]);
     await database.close();
     await sqlite.deleteDatabase(fileName);
   };
 
-  /** Fills the inactive file through `createFile(fileName)`, then makes it the active one. */
-  const switchCatalog = async (version, createFile) => {
-    const previous = active;
-    const fileName = FILE_NAMES.find((name) => name !== previous?.fileName);
-    let database;
+  /** Creates the inactive file, then makes it the active one. A failure changes nothing. */
+  const switchCatalog = async (openConnection, populate) => {
+    const fileName = getOtherFileName(active?.fileName);
+    let next;
+    await previousFileRemoval;
     try {
       await sqlite.deleteDatabase(fileName);
-      database = await createFile(fileName);
-      await settings.set(ACTIVE_CATALOG_KEY, { fileName, version });
+      next = await openCatalogFile(fileName, openConnection, populate);
+      await settings.set(ACTIVE_FILE_KEY, fileName);
     } catch (error) {
-      await database?.close().catch(noop);
+      await next?.database.close().catch(noop);
       await sqlite.deleteDatabase(fileName).catch(noop);
       throw error;
     }
-    active = { fileName, version, database, reads: new Set() };
-    // The switch is complete. A file that cannot be deleted now is deleted by the next switch.
-    if (previous) await retireCatalog(previous).catch(noop);
+    // Not awaited: a pending read may itself be waiting for this switch. If the removal fails,
+    // the next switch or launch deletes the file.
+    if (active) previousFileRemoval = removeCatalogFile(active).catch(noop);
+    active = next;
+    switchListeners.forEach((listener) => listener());
   };
 
-  const restoreBundledCatalog = () =>
-    switchCatalog(bundledVersion, async (fileName) =>
-      initializeDatabase(await sqlite.openBundledCatalog(fileName), verifyCatalogDatabase),
-    );
-
-  const openStoredCatalog = async () => {
-    const stored = settings.get(ACTIVE_CATALOG_KEY);
-    if (!stored || stored.version < bundledVersion) return null;
-    const connection = await sqlite.openDatabase(stored.fileName);
-    const database = await initializeDatabase(connection, verifyCatalogDatabase);
-    return { ...stored, database, reads: new Set() };
-  };
-
-  const runRead = async ({ database, reads }, callback) => {
-    const result = callback(database);
-    reads.add(result);
-    try {
-      return await result;
-    } finally {
-      reads.delete(result);
+  const openInitialCatalog = async () => {
+    const fileName = settings.get(ACTIVE_FILE_KEY);
+    const stored = fileName && (await openCatalogFile(fileName, sqlite.openDatabase).catch(noop));
+    if (stored && stored.version >= bundledVersion) {
+      active = stored;
+      await sqlite.deleteDatabase(getOtherFileName(fileName)).catch(noop);
+      return;
     }
+    await stored?.database.close();
+    for (const name of CATALOG_FILE_NAMES) await sqlite.deleteDatabase(name);
+    await switchCatalog(sqlite.openBundledCatalog);
   };
 
   /** Runs `callback(database)` on one catalog version, even if an update completes meanwhile. */
@@ -72,33 +89,27 @@ export const openCatalogStore = async ({ sqlite, settings, bundledVersion }) => 
       return await runRead(snapshot, callback);
     } catch (error) {
       if (!isCorruptionError(error) || error.isUserDataDamaged) throw error;
-      await runExclusive(() => (active === snapshot ? restoreBundledCatalog() : null));
+      await runExclusive(() => active === snapshot && switchCatalog(sqlite.openBundledCatalog));
       return runRead(active, callback);
     }
   };
 
-  active = await openStoredCatalog().catch(() => null);
-  if (!active) {
-    await sqlite.deleteDatabase(FILE_NAMES[1]);
-    await restoreBundledCatalog();
-  }
+  await openInitialCatalog();
 
   return {
     read,
     query: (sql, params) => read((database) => database.query(sql, params)),
     queryOne: (sql, params) => read((database) => database.queryOne(sql, params)),
     getVersion: () => active.version,
-    close: () => active.database.close(),
+    close: () => Promise.all([previousFileRemoval, active.database.close()]),
 
     /** Runs `populate(database)` on an empty second file, verifies it and switches readers to it. */
-    replace: (version, populate) =>
-      runExclusive(() =>
-        switchCatalog(version, async (fileName) =>
-          initializeDatabase(await sqlite.openDatabase(fileName), async (database) => {
-            await populate(database);
-            await verifyCatalogDatabase(database);
-          }),
-        ),
-      ),
+    replace: (populate) => runExclusive(() => switchCatalog(sqlite.openDatabase, populate)),
+
+    /** Calls `listener` after an update or a restore from the bundle. Returns `unsubscribe`. */
+    subscribe: (listener) => {
+      switchListeners.add(listener);
+      return () => switchListeners.delete(listener);
+    },
   };
 };
