@@ -1,5 +1,6 @@
 import Database from 'better-sqlite3';
 import { createAppContext } from '../../src/services/appContext.js';
+import { createNodeFiles } from './nodeFiles.js';
 import { createNodeSqlite } from './nodeSqlite.js';
 import { createTempDirectory, REAL_CATALOG_PATH, removeDirectory } from './paths.js';
 
@@ -23,6 +24,7 @@ export const createNodeContext = async ({
 } = {}) => {
   const context = await createAppContext({
     sqlite: wrapSqlite(createNodeSqlite({ directory, bundledCatalogPath })),
+    files: createNodeFiles(directory),
     clock: { now: () => new Date() },
     appInfo: { version: '1.0.0', bundledCatalogVersion: readCatalogVersion(bundledCatalogPath) },
     ...services,

@@ -1,0 +1,39 @@
+import axios from 'axios';
+import noop from 'lodash-es/noop.js';
+import { getReceivedFraction, MAX_PAYLOAD_BYTES, parseRelease } from '../domain/catalog/payload.js';
+import { requestText } from './requestText.js';
+
+export const VERSION_TIMEOUT_MS = 15_000;
+export const DOWNLOAD_TIMEOUT_MS = 10 * 60_000;
+
+/**
+ * Creates the `CatalogSource` of the update server at `baseUrl`. Both methods reject with an
+ * `UpdateError`.
+ * - `getVersion(localVersion)` resolves to `{version, publishedAt, schemaVersion, productCount}`.
+ * - `getCatalog(version, {onProgress})` resolves to the unverified payload text. `onProgress`
+ *   receives the downloaded fraction.
+ */
+export const createCatalogSource = ({ baseUrl }) => {
+  const client = axios.create({
+    baseURL: baseUrl,
+    headers: { Accept: 'application/json' },
+    responseType: 'text',
+    maxContentLength: MAX_PAYLOAD_BYTES,
+    // React Native stores and sends cookies by default.
+    withCredentials: false,
+  });
+
+  return {
+    getVersion: async (localVersion) =>
+      parseRelease(
+        await requestText(client, `/catalog/version?current=${localVersion}`, {
+          timeoutMs: VERSION_TIMEOUT_MS,
+        }),
+      ),
+    getCatalog: (version, { onProgress = noop } = {}) =>
+      requestText(client, `/catalog/${version}`, {
+        timeoutMs: DOWNLOAD_TIMEOUT_MS,
+        onText: (receivedText) => onProgress(getReceivedFraction(receivedText)),
+      }),
+  };
+};
