@@ -5,12 +5,14 @@ import sqlWasmUrl from 'sql.js/dist/sql-wasm.wasm?url';
 import App from '../App.js';
 import release from '../catalog/sources/release.json';
 import packageInfo from '../package.json';
+import PreviewPanel from './panel/PreviewPanel.js';
 import DatePicker from './standIns/DatePicker.js';
 import { files } from './standIns/files.js';
 import { links } from './standIns/links.js';
 import { pdf } from './standIns/pdf.js';
 import { share } from './standIns/share.js';
 import { createBrowserSqlite } from './standIns/sqlite.js';
+import { catalogSource, network } from './standIns/updates.js';
 
 const readBundledCatalog = async () => {
   const response = await fetch('/catalog.db');
@@ -31,7 +33,8 @@ const services = {
   links,
   DatePicker,
   haptics: { triggerImpact: () => navigator.vibrate?.(10) },
-  network: { isOffline: async () => !navigator.onLine },
+  network,
+  catalogSource,
   clock: { now: () => new Date() },
   appInfo: {
     version: packageInfo.version,
@@ -42,3 +45,4 @@ const services = {
 };
 
 createRoot(document.getElementById('root')).render(<App services={services} />);
+createRoot(document.getElementById('panel')).render(<PreviewPanel />);

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useAutomaticUpdates } from '../hooks/update/useCatalogUpdate.js';
 import { useTheme } from '../hooks/useTheme.js';
 import { linking } from './linking.js';
 import TabNavigator from './TabNavigator.js';
@@ -9,6 +10,7 @@ const DOCUMENT_TITLE = { enabled: false };
 
 /** The navigation container. `startsAtHome` ignores the link that launched the app. */
 const AppNavigator = ({ startsAtHome }) => {
+  useAutomaticUpdates();
   const { colors, isDark } = useTheme();
   const navigationTheme = useMemo(
     () => ({

@@ -1,7 +1,15 @@
 import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
+import fs from 'node:fs';
 import path from 'node:path';
 import express from 'express';
+import memoize from 'lodash-es/memoize.js';
+import { parseRelease } from '../../src/domain/catalog/payload.js';
+import { REAL_PAYLOAD_PATH } from './paths.js';
+
+const readRelease = memoize((payloadPath) => parseRelease(fs.readFileSync(payloadPath, 'utf8')));
+
+const sendBundledRelease = (_request, response) => response.json(readRelease(REAL_PAYLOAD_PATH));
 
 const getOutputDirectory = (mode) => path.resolve('build', `preview-${mode}`);
 
@@ -24,12 +32,13 @@ export const buildPreview = (mode) =>
 /**
  * Serves a built preview on a free loopback port, and resolves to `{url, close}`.
  * @param {{mode?: string, catalogApi?: Function}} [options] - `catalogApi` is Express middleware
- *   that answers `/catalog/*`.
+ *   that answers `/catalog/*`. Without it, the bundled version is reported as the latest.
  */
 export const startPreviewServer = async ({ mode = 'development', catalogApi } = {}) => {
   const root = getOutputDirectory(mode);
   const app = express();
   if (catalogApi) app.get('/catalog/:resource', catalogApi);
+  app.get('/catalog/version', sendBundledRelease);
   app.use(express.static(root));
   app.use((_request, response) => response.sendFile('index.html', { root }));
   const server = app.listen(0, '127.0.0.1');

@@ -1,1 +1,5 @@
-export default {};
+import CatalogUpdateScreen from './CatalogUpdateScreen.js';
+
+export default {
+  CatalogUpdate: { component: CatalogUpdateScreen, path: 'update' },
+};

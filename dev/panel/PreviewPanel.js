@@ -1,0 +1,10 @@
+import UpdateSection from './UpdateSection.js';
+
+/** The controls beside the phone frame. Each section drives one stand-in. */
+const PreviewPanel = () => (
+  <>
+    <UpdateSection />
+  </>
+);
+
+export default PreviewPanel;

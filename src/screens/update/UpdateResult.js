@@ -1,0 +1,24 @@
+import snakeCase from 'lodash-es/snakeCase.js';
+import Notice from '../../components/Notice.js';
+import { useTranslation } from '../../hooks/useTranslation.js';
+
+const describeResult = ({ error, availableVersion, lastCheckAt, outcome }, t) => {
+  if (outcome === 'offline') {
+    return { kind: 'warning', title: t('update_offline'), message: t('update_offline_hint') };
+  }
+  if (error) {
+    const message = t(`update_error_${snakeCase(error)}`);
+    return { kind: 'error', title: t('update_failed'), message };
+  }
+  if (availableVersion) return { kind: 'info', title: t('update_available') };
+  if (!lastCheckAt) return { kind: 'info', title: t('update_not_checked') };
+  return { kind: 'success', title: t(outcome === 'updated' ? 'update_done' : 'update_up_to_date') };
+};
+
+/** The result of the last check. `outcome` is that of a check started on this screen, if any. */
+const UpdateResult = (props) => {
+  const { t } = useTranslation();
+  return <Notice role='alert' testID='UpdateResult' {...describeResult(props, t)} />;
+};
+
+export default UpdateResult;
