@@ -1,5 +1,6 @@
-import { assertSupportedSchema, parsePayload } from '../../domain/catalog/payload.js';
+import { parsePayload } from '../../domain/catalog/payload.js';
 import { UpdateError } from '../../domain/catalog/UpdateError.js';
+import { assertSupportedSchema } from '../../domain/catalog/validate.js';
 import { createTimeSlicer } from '../createTimeSlicer.js';
 import { dismissFavouriteChanges, getFavouriteChanges } from './favouriteChanges.js';
 import { installCatalog } from './installCatalog.js';
