@@ -1,4 +1,6 @@
-import legacySqlite from 'sql.js-legacy';
+// Node's own loader caches the module across test files, and asm.js cannot link in Jest's sandbox.
+const { createRequire } = process.getBuiltinModule('node:module');
+const legacySqlite = createRequire(import.meta.url)('sql.js-legacy');
 
 const SCHEMA_STATEMENT = /^\s*(create|alter|drop)\b/i;
 const SCHEMA_QUERY =
