@@ -1,1 +1,5 @@
-export default {};
+import CalculatorScreen from './CalculatorScreen.js';
+
+export default {
+  Calculator: { component: CalculatorScreen, path: 'calculator', hidesTabBar: true },
+};

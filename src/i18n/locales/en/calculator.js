@@ -19,6 +19,8 @@ export default {
   dose_treated_unit_ha_hint: 'Hectares: fields and orchards',
   dose_treated_unit_m2_hint: 'Square metres: gardens and buildings',
   dose_treated_unit_head_hint: 'Number of animals',
+  dose_label_uses: 'Label uses',
+  dose_label_uses_search: 'Search crop or pest',
   dose_range_above_title: 'Dose above the label range',
   dose_range_below_title: 'Dose below the label range',
   dose_range_above: 'The maximum is %{limit}.',

@@ -19,6 +19,8 @@ export default {
   dose_treated_unit_ha_hint: 'Hectáreas: parcelas y huertas',
   dose_treated_unit_m2_hint: 'Metros cuadrados: jardines e instalaciones',
   dose_treated_unit_head_hint: 'Número de animales',
+  dose_label_uses: 'Usos de la etiqueta',
+  dose_label_uses_search: 'Buscar cultivo o plaga',
   dose_range_above_title: 'Dosis mayor que la de la etiqueta',
   dose_range_below_title: 'Dosis menor que la de la etiqueta',
   dose_range_above: 'El máximo es %{limit}.',

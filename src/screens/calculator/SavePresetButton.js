@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { zodResolver } from '@hookform/resolvers/zod';
+import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
+import { useForm } from 'react-hook-form';
+import BottomPanel from '../../components/BottomPanel.js';
+import Button from '../../components/Button.js';
+import Notice from '../../components/Notice.js';
+import TextField from '../../components/TextField.js';
+import { showToast } from '../../components/ToastHost.js';
+import { describePreset, presetFormSchema } from '../../domain/dose/presets.js';
+import { useCreatePreset } from '../../hooks/calculator/usePresets.js';
+import { useTranslation } from '../../hooks/useTranslation.js';
+
+/** Validates the calculator's `form`, asks for a name, and stores the values as a preset. */
+const SavePresetButton = ({ form, selection, use }) => {
+  const { t } = useTranslation();
+  const [inputs, setInputs] = useState(null);
+  return (
+    <>
+      <Button
+        variant='outlined'
+        icon={BookmarkPlus}
+        label={t('preset_save')}
+        onPress={form.handleSubmit((parsedInputs) => setInputs(parsedInputs))}
+        testID='SavePresetButton'
+      />
+      {inputs && (
+        <SavePresetPanel
+          inputs={inputs}
+          selection={selection}
+          defaultName={[selection.tradeName, use?.cropName].filter(Boolean).join(' · ')}
+          onClose={() => setInputs(null)}
+        />
+      )}
+    </>
+  );
+};
+
+const SavePresetPanel = ({ inputs, selection, defaultName, onClose }) => {
+  const { t } = useTranslation();
+  const { mutate: createPreset, isPending, isError } = useCreatePreset();
+  const { control, handleSubmit } = useForm({
+    defaultValues: { name: defaultName },
+    resolver: zodResolver(presetFormSchema),
+  });
+
+  const handleSuccess = () => {
+    onClose();
+    showToast({ title: t('preset_saved') });
+  };
+
+  const handleSave = handleSubmit(({ name }) =>
+    createPreset({ name, inputs, selection }, { onSuccess: handleSuccess }),
+  );
+
+  return (
+    <BottomPanel isOpen title={t('preset_save')} onClose={onClose} testID='SavePresetPanel'>
+      <TextField
+        control={control}
+        name='name'
+        label={t('preset_name')}
+        hint={describePreset(inputs, t)}
+        isRequired
+        autoFocus
+        selectTextOnFocus
+        testID='PresetNameInput'
+      />
+      {isError && (
+        <Notice
+          kind='error'
+          role='alert'
+          title={t('error_save_title')}
+          message={t('error_save_message')}
+        />
+      )}
+      <Button
+        label={t('save')}
+        isBusy={isPending}
+        onPress={handleSave}
+        testID='ConfirmPresetButton'
+      />
+    </BottomPanel>
+  );
+};
+
+export default SavePresetButton;
