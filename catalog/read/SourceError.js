@@ -1,5 +1,7 @@
+import { CommandError } from '../CommandError.js';
+
 /** A fault in a source table that an editor can correct. The message names its location. */
-export class SourceError extends Error {
+export class SourceError extends CommandError {
   /**
    * @param {{fileName: string, rowNumber?: number, columnName?: string, reason: string}} details -
    *   `rowNumber` is the row as a spreadsheet numbers it.

@@ -1,6 +1,8 @@
 /** The soft hyphen, zero-width characters and direction marks of text pasted from a PDF or page. */
 const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g;
 const LIGATURES_AND_FULLWIDTH_FORMS = /[\ufb00-\ufb06\uff01-\uff5e]/g;
+/** The apostrophe that keeps a spreadsheet from evaluating a cell as a formula. */
+const FORMULA_ESCAPE = /^'(?=[=+\-@])/;
 
 const MONTH =
   '([Ee]ne|[Jj]an|[Ff]eb|[Mm]a[ry]|[Aa][bp]r|[Jj]u[nl]|[Aa]go|[Aa]ug|[Ss]ept?|[Oo]ct|[Nn]ov|[Dd][ie]c)\\.?';
@@ -36,6 +38,7 @@ const CORRUPTION_RULES = [
 /** Returns `text` in NFC, on one line, with single spaces and no invisible characters. */
 export const normalizeCellText = (text) =>
   text
+    .replace(FORMULA_ESCAPE, '')
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(LIGATURES_AND_FULLWIDTH_FORMS, (character) => character.normalize('NFKC'))
     .normalize('NFC')
@@ -43,11 +46,11 @@ export const normalizeCellText = (text) =>
     .trim();
 
 /**
- * Returns why `rawText` cannot be what the editor typed, or undefined when it is intact.
- * @param {string} rawText
+ * Returns why `text` cannot be what the editor typed, or undefined when it is intact.
+ * @param {string} text
  * @param {{type: string, isLossyEncoding: boolean}} context - The column type and the file encoding.
  */
-export const findCorruption = (rawText, context) =>
+export const findCorruption = (text, context) =>
   CORRUPTION_RULES.find(
-    ({ pattern, appliesTo }) => pattern.test(rawText) && (!appliesTo || appliesTo(context)),
+    ({ pattern, appliesTo }) => pattern.test(text) && (!appliesTo || appliesTo(context)),
   )?.reason;
