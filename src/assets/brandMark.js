@@ -1,7 +1,7 @@
 /** The side of the square coordinate system of `BRAND_MARK_PATHS`. */
 export const BRAND_MARK_SIZE = 48;
 
-/** Filled SVG paths of a seedling that grows from an open book. `npm run icons` also reads them. */
+/** Filled SVG paths of a seedling that grows from an open book. The app icon is drawn from them. */
 export const BRAND_MARK_PATHS = {
   leftPage: 'M4 28C10.5 27 17.5 28.2 22.7 32.6V45C17.5 41 10.5 40 4 41Z',
   rightPage: 'M44 28C37.5 27 30.5 28.2 25.3 32.6V45C30.5 41 37.5 40 44 41Z',
