@@ -1,1 +1,32 @@
-export default {};
+export default {
+  compare_title: 'Compare',
+  compare_choose: 'Choose a product',
+  compare_empty: 'Choose two products to see side by side how they differ.',
+  compare_no_product: 'No product',
+  compare_add: 'Choose',
+  compare_replace: 'Swap',
+  compare_same_product: 'That product is already in the comparison. Choose a different one.',
+  compare_select: 'Compare %{name}',
+  compare_select_hint: 'Tick one or two products to compare.',
+  compare_selected: { one: 'Compare with %{name}', other: 'Compare the two' },
+  compare_different: 'Different',
+  compare_type: 'Type',
+  compare_company: 'Company',
+  compare_toxicity: 'Toxic category',
+  compare_ingredients: 'Ingredients',
+  compare_formulation: 'Formulation',
+  compare_groups: 'Resistance group',
+  compare_groups_partial: 'It may have more groups',
+  compare_rotation_repeat: 'They share a group: alternating them is not a rotation.',
+  compare_rotation_unknown: 'An ingredient’s group is missing: it is unknown whether they rotate.',
+  compare_rotation_exempt:
+    'They share only a multi-site or unknown-action code, which is not a repeat.',
+  compare_rotation_distinct: 'They share no group.',
+  compare_common_crops: 'Crops in common',
+  compare_no_common_crops: 'They have no crop in common in the catalog.',
+  compare_no_use_table: {
+    one: 'They cannot be compared: %{name} has no use table in the catalog.',
+    other: 'They cannot be compared: neither product has a use table in the catalog.',
+  },
+  compare_show_all: 'Show all %{countText} crops',
+};

@@ -1,1 +1,32 @@
-export default {};
+export default {
+  compare_title: 'Comparar',
+  compare_choose: 'Elegir producto',
+  compare_empty: 'Elige dos productos para ver lado a lado en qué se diferencian.',
+  compare_no_product: 'Sin producto',
+  compare_add: 'Elegir',
+  compare_replace: 'Cambiar',
+  compare_same_product: 'Ese producto ya está en la comparación. Elige uno distinto.',
+  compare_select: 'Comparar %{name}',
+  compare_select_hint: 'Marca uno o dos productos para comparar.',
+  compare_selected: { one: 'Comparar con %{name}', other: 'Comparar los dos' },
+  compare_different: 'Diferente',
+  compare_type: 'Tipo',
+  compare_company: 'Empresa',
+  compare_toxicity: 'Categoría toxicológica',
+  compare_ingredients: 'Ingredientes',
+  compare_formulation: 'Formulación',
+  compare_groups: 'Grupo de resistencia',
+  compare_groups_partial: 'Puede tener más grupos',
+  compare_rotation_repeat: 'Comparten grupo: alternarlos no cuenta como rotación.',
+  compare_rotation_unknown: 'Falta el grupo de algún ingrediente: no se sabe si sirven para rotar.',
+  compare_rotation_exempt:
+    'Solo comparten un código multisitio o de acción desconocida, que no cuenta como repetición.',
+  compare_rotation_distinct: 'No comparten grupo.',
+  compare_common_crops: 'Cultivos en común',
+  compare_no_common_crops: 'No tienen cultivos en común en el catálogo.',
+  compare_no_use_table: {
+    one: 'No se pueden comparar: %{name} no tiene tabla de dosis en el catálogo.',
+    other: 'No se pueden comparar: ninguno de los dos tiene tabla de dosis en el catálogo.',
+  },
+  compare_show_all: 'Ver los %{countText} cultivos',
+};
