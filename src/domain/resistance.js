@@ -1,4 +1,5 @@
 import intersection from 'lodash-es/intersection.js';
+import intersectionBy from 'lodash-es/intersectionBy.js';
 import uniq from 'lodash-es/uniq.js';
 
 /**
@@ -23,12 +24,15 @@ export const findSharedRotationKeys = (firstGroups, secondGroups) =>
   intersection(getRotationKeys(firstGroups), getRotationKeys(secondGroups));
 
 /**
- * Classifies a rotation between two products: `repeat` when they share a group, `rotates` when
- * every ingredient's group is known and none is shared, and `unknown` otherwise.
+ * Classifies the change from one product to another: `repeat` when they share a rotation group,
+ * `unknown` when an ingredient's group is missing, `exempt` when they share only a UN or multi-site
+ * code, and `distinct` when every group is known and none is shared.
  * @param {{groups: ResistanceGroup[], hasAllGroups: boolean}} first - A product.
  * @param {{groups: ResistanceGroup[], hasAllGroups: boolean}} second - Another product.
  */
 export const classifyRotation = (first, second) => {
   if (findSharedRotationKeys(first.groups, second.groups).length > 0) return 'repeat';
-  return first.hasAllGroups && second.hasAllGroups ? 'rotates' : 'unknown';
+  if (!first.hasAllGroups || !second.hasAllGroups) return 'unknown';
+  const sharesCode = intersectionBy(first.groups, second.groups, formatGroup).length > 0;
+  return sharesCode ? 'exempt' : 'distinct';
 };

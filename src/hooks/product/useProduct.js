@@ -2,8 +2,9 @@ import { getProduct } from '../../services/product/getProduct.js';
 import { useCatalogQuery } from '../queries.js';
 
 /** Queries `getProduct`. `data` is null for a withdrawn product and when `productId` is absent. */
-export const useProduct = (productId) =>
+export const useProduct = (productId, options) =>
   useCatalogQuery(['product', productId ?? null], (catalog) => getProduct(catalog, productId), {
     enabled: Boolean(productId),
     initialData: productId ? undefined : null,
+    ...options,
   });

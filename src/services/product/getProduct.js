@@ -22,6 +22,7 @@ import { formatGroup } from '../../domain/resistance.js';
  * A crop that comes from the regulator's record has neither a pest nor a `doseText`.
  * @typedef {object} Use
  * @property {string} cropName
+ * @property {?string} cropNameEn
  * @property {'plant'|'animal'|'site'} cropKind
  * @property {?string} pestScientificName
  */
@@ -42,7 +43,7 @@ import { formatGroup } from '../../domain/resistance.js';
  * @property {import('../../domain/resistance.js').ResistanceGroup[]} groups - Without repeats.
  * @property {Use[]} uses - By crop name, then in the label's order.
  * @property {object[]} residueLimits - Rows of `residueLimits` with `cropName` and
- *   `ingredientName`, by crop name.
+ *   `cropNameEn`, by crop name.
  */
 
 const FLAG_COLUMNS = [
@@ -77,8 +78,8 @@ const INGREDIENTS_SQL = `SELECT ingredientId AS id, coalesce(name, printedName) 
 const GROUPS_SQL =
   'SELECT ingredientId, scheme, code, rotationKey FROM recordGroups WHERE recordId = ?';
 
-const USES_SQL = `SELECT uses.*, crops.name AS cropName, crops.kind AS cropKind,
-    pests.name AS catalogPestName, pests.scientificName AS pestScientificName
+const USES_SQL = `SELECT uses.*, crops.name AS cropName, crops.nameEn AS cropNameEn,
+    crops.kind AS cropKind, pests.name AS catalogPestName, pests.scientificName AS pestScientificName
   FROM uses
   JOIN crops ON crops.id = uses.cropId
   LEFT JOIN pests ON pests.id = uses.pestId
@@ -86,12 +87,11 @@ const USES_SQL = `SELECT uses.*, crops.name AS cropName, crops.kind AS cropKind,
   ORDER BY crops.sortKey, uses.position`;
 
 const RESIDUE_LIMITS_SQL = `SELECT residueLimits.*, crops.name AS cropName,
-    ingredients.name AS ingredientName
+    crops.nameEn AS cropNameEn
   FROM residueLimits
   JOIN crops ON crops.id = residueLimits.cropId
-  JOIN ingredients ON ingredients.id = residueLimits.ingredientId
   WHERE ingredientId IN (SELECT ingredientId FROM recordIngredients WHERE recordId = ?)
-  ORDER BY crops.sortKey, ingredients.sortKey, authority, commodity`;
+  ORDER BY crops.sortKey, ingredientId, authority, commodity`;
 
 const attachGroups = (ingredient, groupRows) => ({
   ...ingredient,

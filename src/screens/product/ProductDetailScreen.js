@@ -1,0 +1,53 @@
+import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
+import { useState } from 'react';
+import IconButton from '../../components/IconButton.js';
+import Screen from '../../components/Screen.js';
+import ScreenHeader from '../../components/ScreenHeader.js';
+import { useLocalizedProduct } from '../../hooks/product/useLocalizedProduct.js';
+import { useTranslation } from '../../hooks/useTranslation.js';
+import FavouriteButton from './FavouriteButton.js';
+import ProductBoundary from './ProductBoundary.js';
+import ProductContent from './ProductContent.js';
+
+/** A product's sheet. The `cropId` and `pestId` params select the use that it opens on. */
+const ProductDetailScreen = ({ navigation, route }) => {
+  const { productId, cropId, pestId } = route.params;
+  const { t } = useTranslation();
+  const productQuery = useLocalizedProduct(productId);
+  const product = productQuery.data;
+  const [isNameHidden, setIsNameHidden] = useState(false);
+
+  return (
+    <Screen testID='ProductDetail'>
+      <ScreenHeader
+        title={product && isNameHidden ? product.tradeName : t('product_title')}
+        actions={
+          product && (
+            <>
+              <IconButton
+                icon={GitCompareArrows}
+                label={t('compare_title')}
+                onPress={() => navigation.navigate('Compare', route.params)}
+                testID='CompareButton'
+              />
+              <FavouriteButton product={product} />
+            </>
+          )
+        }
+      />
+      <ProductBoundary productId={productId}>
+        {(loadedProduct) => (
+          <ProductContent
+            key={productId}
+            product={loadedProduct}
+            cropId={cropId}
+            pestId={pestId}
+            onNameHiddenChange={setIsNameHidden}
+          />
+        )}
+      </ProductBoundary>
+    </Screen>
+  );
+};
+
+export default ProductDetailScreen;

@@ -1,0 +1,18 @@
+import { sqltag as sql } from 'sql-template-tag';
+import { parseSearchQuery } from '../../domain/search/searchQuery.js';
+import { buildRankSql, runQuery } from '../search/searchSql.js';
+
+/**
+ * Returns the ids of the crops whose name or synonym matches `text`, best first. Unlike the global
+ * search it includes crops without products, which can still have residue limits.
+ */
+export const searchCropIds = async (catalog, text) => {
+  const query = parseSearchQuery(text);
+  if (query.key === '') return [];
+  const rows = await runQuery(
+    catalog,
+    sql`SELECT entityId FROM searchTerms WHERE kind = 'crop' AND instr(searchKey, ${query.key})
+      GROUP BY entityId ORDER BY min(${buildRankSql(query)}), entityId`,
+  );
+  return rows.map(({ entityId }) => entityId);
+};
