@@ -1,1 +1,5 @@
-export default {};
+import CompareScreen from './CompareScreen.js';
+
+export default {
+  Compare: { component: CompareScreen, path: 'compare' },
+};

@@ -1,0 +1,100 @@
+import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
+import { useState } from 'react';
+import { View } from 'react-native';
+import Button from '../../components/Button.js';
+import EmptyState from '../../components/EmptyState.js';
+import Notice from '../../components/Notice.js';
+import ProductPickerSheet from '../../components/ProductPickerSheet.js';
+import QueryBoundary from '../../components/QueryBoundary.js';
+import Screen from '../../components/Screen.js';
+import ScreenHeader from '../../components/ScreenHeader.js';
+import ScrollBody from '../../components/ScrollBody.js';
+import { useLocalizedProduct } from '../../hooks/product/useLocalizedProduct.js';
+import { useStyles } from '../../hooks/useTheme.js';
+import { useTranslation } from '../../hooks/useTranslation.js';
+import ComparisonList from './ComparisonList.js';
+import ProductSlot from './ProductSlot.js';
+
+/** The route param that holds the product id of each side. */
+const SIDE_PARAM_NAMES = ['productId', 'otherProductId'];
+
+/** Two distinct products side by side. The `cropId` and `pestId` params put that use first. */
+const CompareScreen = ({ navigation, route }) => {
+  const { productId, otherProductId, cropId, pestId } = route.params ?? {};
+  const styles = useStyles(createStyles);
+  const { t } = useTranslation();
+  const productQueries = [useLocalizedProduct(productId), useLocalizedProduct(otherProductId)];
+  const products = productQueries.map(({ data }) => data);
+  const [pickerSideIndex, setPickerSideIndex] = useState(null);
+  const [isDuplicateBlocked, setIsDuplicateBlocked] = useState(false);
+  const emptySideIndex = products.indexOf(null);
+
+  const handleSelect = ({ id }) => {
+    const isDuplicate = id === (pickerSideIndex === 0 ? otherProductId : productId);
+    setIsDuplicateBlocked(isDuplicate);
+    if (!isDuplicate) navigation.setParams({ [SIDE_PARAM_NAMES[pickerSideIndex]]: id });
+  };
+
+  const openPicker = (sideIndex) => {
+    setIsDuplicateBlocked(false);
+    setPickerSideIndex(sideIndex);
+  };
+
+  const renderContent = () =>
+    emptySideIndex === -1 ? (
+      <ComparisonList
+        key={[productId, otherProductId].join()}
+        firstProduct={products[0]}
+        secondProduct={products[1]}
+        cropId={cropId}
+        pestId={pestId}
+      />
+    ) : (
+      <ScrollBody isFullWidth>
+        <EmptyState icon={GitCompareArrows} message={t('compare_empty')}>
+          <Button
+            label={t('compare_choose')}
+            onPress={() => openPicker(emptySideIndex)}
+            testID='ChooseProductButton'
+          />
+        </EmptyState>
+      </ScrollBody>
+    );
+
+  return (
+    <Screen testID='Compare'>
+      <ScreenHeader title={t('compare_title')} />
+      <View style={styles.slots}>
+        {products.map((product, sideIndex) => (
+          <ProductSlot key={sideIndex} product={product} onPress={() => openPicker(sideIndex)} />
+        ))}
+      </View>
+      {isDuplicateBlocked && (
+        <Notice
+          kind='warning'
+          role='alert'
+          aria-live='polite'
+          message={t('compare_same_product')}
+          style={styles.notice}
+          testID='DuplicateNotice'
+        />
+      )}
+      <QueryBoundary query={productQueries[0]}>
+        {() => <QueryBoundary query={productQueries[1]}>{renderContent}</QueryBoundary>}
+      </QueryBoundary>
+      <ProductPickerSheet
+        isOpen={pickerSideIndex !== null}
+        title={t('compare_choose')}
+        onSelect={handleSelect}
+        onClose={() => setPickerSideIndex(null)}
+      />
+    </Screen>
+  );
+};
+
+const createStyles = (theme) => ({
+  slots: { flexDirection: 'row', gap: 1 },
+  notice: { marginHorizontal: theme.gutter, marginVertical: 10 },
+});
+
+export default CompareScreen;
