@@ -1,22 +1,11 @@
 import { useRef } from 'react';
-import BottomPanel from '../../src/components/BottomPanel.js';
-import Button from '../../src/components/Button.js';
-import ButtonRow from '../../src/components/ButtonRow.js';
+import DatePickerPanel from '../../src/components/DatePickerPanel.js';
 import { parseLocalDateTime, toLocalDate, toLocalTime } from '../../src/domain/dates.js';
 
 const INPUT_STYLE = { padding: 14, font: '18px DMSans-Regular' };
 
 /** The `DatePicker` service, on the browser's date and time inputs. */
-const DatePicker = ({
-  mode,
-  value,
-  maximumDate,
-  title,
-  confirmLabel,
-  cancelLabel,
-  onConfirm,
-  onCancel,
-}) => {
+const DatePicker = ({ mode, value, maximumDate, onConfirm, ...panelProps }) => {
   const inputRef = useRef(null);
   const isTime = mode === 'time';
 
@@ -27,22 +16,18 @@ const DatePicker = ({
   };
 
   return (
-    <BottomPanel isOpen title={title} onClose={onCancel} testID='DatePicker'>
+    <DatePickerPanel {...panelProps} onConfirm={handleConfirm}>
       <input
         ref={inputRef}
         required
         type={mode}
-        aria-label={title}
+        aria-label={panelProps.title}
         data-testid='DatePickerInput'
         defaultValue={isTime ? toLocalTime(value) : toLocalDate(value)}
         max={maximumDate && toLocalDate(maximumDate)}
         style={INPUT_STYLE}
       />
-      <ButtonRow>
-        <Button variant='outlined' label={cancelLabel} onPress={onCancel} />
-        <Button label={confirmLabel} onPress={handleConfirm} testID='DatePickerConfirm' />
-      </ButtonRow>
-    </BottomPanel>
+    </DatePickerPanel>
   );
 };
 

@@ -1,3 +1,4 @@
+import { Linking } from 'react-native';
 import { getPathFromState, getStateFromPath } from '@react-navigation/native';
 import mapValues from 'lodash-es/mapValues.js';
 import pickBy from 'lodash-es/pickBy.js';
@@ -17,6 +18,8 @@ const removeQueryString = (path) => path.split('?')[0];
 export const linking = {
   prefixes: ['fitoteca://'],
   config: { screens: Object.fromEntries(TABS.map(createTabConfig)) },
+  // The default implementation times out after 150 ms, which loses a cold-start link on a slow phone.
+  getInitialURL: () => Linking.getInitialURL(),
   getStateFromPath: (path, config) => getStateFromPath(removeQueryString(path), config),
   getPathFromState: (state, config) => removeQueryString(getPathFromState(state, config)),
 };
