@@ -17,6 +17,9 @@ const REQUIRED_FIELDS = {
   premises: ['reentryHours'],
 };
 
+/** Returns the unit of an interval field: `hours` or `days`. */
+export const getIntervalUnit = (field) => (field === 'reentryHours' ? 'hours' : 'days');
+
 /** Tells whether an interval value is a number, as opposed to a keyword or unknown. */
 export const isNumericInterval = (value) => Boolean(value) && !Number.isNaN(Number(value));
 
@@ -44,7 +47,7 @@ export const listPermanentFields = (entry) =>
 export const getIntervalEnd = (entry, field) => {
   const start = getEndInstant(entry.date, entry.endTime);
   const length = Number(entry[field]);
-  return field === 'reentryHours'
+  return getIntervalUnit(field) === 'hours'
     ? addElapsedHours(start, length)
     : addCalendarDays(start, Math.ceil(length));
 };

@@ -1,20 +1,9 @@
 import { z } from 'zod';
-import {
-  AMOUNT_UNITS,
-  INTERVAL_NEVER,
-  INTERVAL_NO_LIMIT,
-  TOX_CATEGORIES,
-} from '../catalog/constants.js';
-import {
-  CLIENT_KINDS,
-  INTERVAL_NOT_ON_LABEL,
-  MAX_NAME_LENGTH,
-  TREATMENT_KINDS,
-} from './constants.js';
+import { AMOUNT_UNITS, TOX_CATEGORIES } from '../catalog/constants.js';
+import { doseUnitSchema, treatedUnitSchema } from '../dose/doseFields.js';
+import { CLIENT_KINDS, INTERVAL_KEYWORDS, MAX_NAME_LENGTH, TREATMENT_KINDS } from './constants.js';
 
-const INTERVAL_PATTERN = new RegExp(
-  `^(\\d{1,4}(\\.\\d+)?|${INTERVAL_NO_LIMIT}|${INTERVAL_NEVER}|${INTERVAL_NOT_ON_LABEL})$`,
-);
+const INTERVAL_PATTERN = new RegExp(`^(\\d{1,4}(\\.\\d+)?|${INTERVAL_KEYWORDS.join('|')})$`);
 
 const text = z.string().min(1);
 const optionalText = z.string().nullable();
@@ -63,9 +52,9 @@ export const entryRowSchema = z.object({
   toxCategory: z.enum(TOX_CATEGORIES).nullable(),
   toxPublished: optionalText,
   dose: positiveDecimal,
-  doseUnit: text,
+  doseUnit: doseUnitSchema,
   treatedQuantity: positiveDecimal,
-  treatedUnit: text,
+  treatedUnit: treatedUnitSchema,
   liveWeightKg: positiveDecimal.nullable(),
   totalProduct: positiveDecimal,
   totalUnit: z.enum(AMOUNT_UNITS),
@@ -87,3 +76,10 @@ export const entryRowSchema = z.object({
   withdrawalText: optionalText,
   ...timestamps,
 });
+
+/** The schemas of the entry columns that the entry form sets, by column name. */
+export const ENTRY_FORM_COLUMNS = entryRowSchema.omit({
+  id: true,
+  createdAt: true,
+  updatedAt: true,
+}).shape;

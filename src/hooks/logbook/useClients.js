@@ -4,7 +4,7 @@ import {
   listClients,
   saveClient,
 } from '../../services/logbook/clients.js';
-import { useLogbookMutation, useLogbookQuery } from './logbookQueries.js';
+import { useFormMutation, useLogbookMutation, useLogbookQuery } from './logbookQueries.js';
 
 /** Queries the clients by name: `{id, name, kind, notes, entryCount, lastEntryDate}`. */
 export const useClients = () => useLogbookQuery(['clients'], ({ userDb }) => listClients(userDb));
@@ -13,9 +13,8 @@ export const useClients = () => useLogbookQuery(['clients'], ({ userDb }) => lis
 export const useClient = (clientId) =>
   useLogbookQuery(['client', clientId], ({ userDb }) => getClient(userDb, clientId));
 
-/** The mutation that saves a client. The caller presents its errors. */
-export const useSaveClient = () =>
-  useLogbookMutation(saveClient, { meta: { isErrorHandled: true } });
+/** The form mutation that saves a client. */
+export const useSaveClient = () => useFormMutation(saveClient);
 
 /** The mutation that deletes a client by id. */
 export const useDeleteClient = () => useLogbookMutation(deleteClient);

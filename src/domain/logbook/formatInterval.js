@@ -1,4 +1,4 @@
-import { isNumericInterval } from '../domain/logbook/intervals.js';
+import { isNumericInterval } from './intervals.js';
 
 /** Formats the value of an entry's interval `field`: `12 h`, `7 días`, a keyword's text or unknown. */
 export const formatInterval = (t, field, value) => {

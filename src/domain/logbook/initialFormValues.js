@@ -1,0 +1,61 @@
+import mapValues from 'lodash-es/mapValues.js';
+import pick from 'lodash-es/pick.js';
+import pickBy from 'lodash-es/pickBy.js';
+import { EMPTY_DOSE_FIELDS } from '../dose/doseFields.js';
+import { getInitialAmountInputs, getTotalState } from './formAmounts.js';
+import {
+  getProductChanges,
+  getSiteChanges,
+  getUseChanges,
+  readIntervalValues,
+  toFormValues,
+} from './formChanges.js';
+import { toProductSnapshot } from './labelFacts.js';
+import { ENTRY_FORM_COLUMNS } from './rowSchemas.js';
+
+const EMPTY_VALUES = {
+  ...mapValues(ENTRY_FORM_COLUMNS, () => ''),
+  ...EMPTY_DOSE_FIELDS,
+  treatmentKind: 'crop',
+  totalUnit: 'L',
+  useId: '',
+  // The `{dose, method}` that the selected use filled in.
+  prefilled: null,
+};
+
+/** The values that describe one occasion, which a repeated entry does not inherit. */
+const EMPTY_OCCASION_VALUES = pick(EMPTY_VALUES, ['endTime', 'weather', 'lotNumber', 'notes']);
+
+const completeAmounts = (values) => {
+  const { calculated, current, amountUnit } = getTotalState(values);
+  const total = current ?? calculated ?? { value: '', unit: amountUnit };
+  const completed = { ...values, totalProduct: total.value, totalUnit: total.unit };
+  return { ...completed, ...getInitialAmountInputs(completed) };
+};
+
+/** Returns the form values of a new entry. Every option but `today` may be absent. */
+export const getNewEntryValues = ({ today, clientId, site, product, useId, draft }) => {
+  const values = { ...EMPTY_VALUES, date: today, clientId: clientId ?? '' };
+  const use = product?.uses.find(({ id }) => id === useId);
+  if (product) Object.assign(values, getProductChanges(values, { product }));
+  if (use) Object.assign(values, getUseChanges(values, { product, use }));
+  Object.assign(values, toFormValues(draft));
+  if (values.treatedUnit === 'head') values.treatmentKind = 'animals';
+  return completeAmounts({ ...values, ...getSiteChanges(values, site) });
+};
+
+/** Returns the form values that edit a stored entry, snapshot and intervals unchanged. */
+export const getEditEntryValues = (entry) =>
+  completeAmounts({ ...EMPTY_VALUES, ...toFormValues(pick(entry, Object.keys(EMPTY_VALUES))) });
+
+/**
+ * Returns the form values that repeat a stored entry today. The snapshot and the intervals are read
+ * again from `product`; an interval that the catalog does not give keeps the entry's value.
+ */
+export const getRepeatEntryValues = (entry, { today, product }) => ({
+  ...getEditEntryValues(entry),
+  ...EMPTY_OCCASION_VALUES,
+  ...(product && toFormValues(toProductSnapshot(product))),
+  ...pickBy(readIntervalValues(product, entry)),
+  date: today,
+});

@@ -1,0 +1,63 @@
+import { deleteEntry, getEntry, listEntries, saveEntry } from '../../services/logbook/entries.js';
+import { loadEntryFormValues, loadProductAndCrop } from '../../services/logbook/entryFormData.js';
+import {
+  listSimilarUnknownEntries,
+  recordIntervals,
+} from '../../services/logbook/recordIntervals.js';
+import { findRepeatedGroup } from '../../services/logbook/repeatedGroup.js';
+import { useAppContext } from '../useAppContext.js';
+import { usePagedQuery } from '../usePagedQuery.js';
+import {
+  LOGBOOK_KEY,
+  useFormMutation,
+  useLogbookMutation,
+  useLogbookQuery,
+} from './logbookQueries.js';
+
+/** Pages through `listEntries` for `{clientId, siteId?}`. */
+export const useEntries = (scope) => {
+  const context = useAppContext();
+  return usePagedQuery(
+    ['user', LOGBOOK_KEY, 'entries', scope],
+    (page) => listEntries(context, { ...scope, ...page }),
+    { gcTime: 0 },
+  );
+};
+
+/** Queries one entry. The data is null when it does not exist. */
+export const useEntry = (entryId) =>
+  useLogbookQuery(['entry', entryId], (context) => getEntry(context, entryId));
+
+/** Queries the entry form's initial values for its route `params`. */
+export const useEntryFormValues = (params) =>
+  useLogbookQuery(['entryForm', params], (context) => loadEntryFormValues(context, params));
+
+/** Returns a function that loads the catalog's `{product, crop}` for `{productId, cropId}`. */
+export const useProductAndCropLoader = () => {
+  const { catalog } = useAppContext();
+  return (ids) => loadProductAndCrop(catalog, ids);
+};
+
+/** Queries `findRepeatedGroup` for a stored or unsaved entry. */
+export const useRepeatedGroup = ({ id, clientId, siteId, date, rotationKeys }) => {
+  const entry = { id, clientId, siteId, date, rotationKeys };
+  return useLogbookQuery(['repeatedGroup', entry], ({ userDb }) =>
+    findRepeatedGroup(userDb, entry),
+  );
+};
+
+/** Queries the number of other entries that recording the intervals of `entryId` can complete. */
+export const useSimilarUnknownCount = (entryId) =>
+  useLogbookQuery(
+    ['similarUnknownCount', entryId],
+    async ({ userDb }) => (await listSimilarUnknownEntries(userDb, entryId)).length,
+  );
+
+/** The form mutation that saves an entry. */
+export const useSaveEntry = () => useFormMutation(saveEntry);
+
+/** The form mutation that runs `recordIntervals`. */
+export const useRecordIntervals = () => useFormMutation(recordIntervals);
+
+/** The mutation that deletes an entry by id. */
+export const useDeleteEntry = () => useLogbookMutation(deleteEntry);

@@ -1,0 +1,25 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+
+const PAGE_SIZE = 40;
+
+const flattenPages = ({ pages }) => pages.flat();
+
+/**
+ * Reads a long list through `fetchPage({limit, offset})`.
+ * @returns {{query: object, loadNextPage: Function}} `query.data` holds the rows read so far.
+ */
+export const usePagedQuery = (queryKey, fetchPage, options) => {
+  const query = useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam: offset }) => fetchPage({ limit: PAGE_SIZE, offset }),
+    initialPageParam: 0,
+    getNextPageParam: (lastPage, pages) =>
+      lastPage.length === PAGE_SIZE ? pages.length * PAGE_SIZE : undefined,
+    select: flattenPages,
+    ...options,
+  });
+  const loadNextPage = () => {
+    if (query.hasNextPage) query.fetchNextPage({ cancelRefetch: false });
+  };
+  return { query, loadNextPage };
+};

@@ -1,0 +1,112 @@
+import { StyleSheet, View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import Repeat from 'lucide-react-native/icons/repeat';
+import AppText from '../../components/AppText.js';
+import Button from '../../components/Button.js';
+import ButtonRow from '../../components/ButtonRow.js';
+import QueryBoundary from '../../components/QueryBoundary.js';
+import Screen from '../../components/Screen.js';
+import ScreenHeader from '../../components/ScreenHeader.js';
+import ScrollBody from '../../components/ScrollBody.js';
+import ToxicBadge from '../../components/ToxicBadge.js';
+import { joinParts } from '../../domain/product/formatProduct.js';
+import { useDeleteEntry, useEntry } from '../../hooks/logbook/useEntries.js';
+import { useSiteStatus } from '../../hooks/logbook/useSites.js';
+import { useTranslation } from '../../hooks/useTranslation.js';
+import CatalogStatusText from './CatalogStatusText.js';
+import EntryFacts from './EntryFacts.js';
+import RecordActions from './RecordActions.js';
+import RecordBoundary from './RecordBoundary.js';
+import RepeatedGroupNotice from './RepeatedGroupNotice.js';
+import SiteCard from './status/SiteCard.js';
+
+/** A stored entry, with the current status of its site. */
+const EntryDetailScreen = ({ route }) => {
+  const { t } = useTranslation();
+  const entryQuery = useEntry(route.params.entryId);
+  return (
+    <RecordBoundary query={entryQuery} title={t('logbook_entry')}>
+      {(entry) => <EntryDetail entry={entry} />}
+    </RecordBoundary>
+  );
+};
+
+const EntryDetail = ({ entry }) => {
+  const { id: entryId, clientId, productId, tradeName } = entry;
+  const navigation = useNavigation();
+  const { t, formatDate } = useTranslation();
+  const siteQuery = useSiteStatus(entry);
+  const deleteMutation = useDeleteEntry();
+  const date = formatDate(entry.date);
+
+  return (
+    <Screen testID='EntryDetail'>
+      <ScreenHeader
+        title={t('logbook_entry')}
+        actions={
+          <RecordActions
+            kind='entry'
+            id={entryId}
+            confirmation={{
+              title: t('logbook_entry_delete_title'),
+              message: t('logbook_entry_delete_message', { tradeName, date }),
+            }}
+            deleteMutation={deleteMutation}
+            onEdit={() => navigation.navigate('EntryForm', { entryId })}
+          />
+        }
+      />
+      <ScrollBody>
+        <View>
+          <View style={styles.titleRow}>
+            <AppText variant='title' font='bold' role='heading' style={styles.title}>
+              {tradeName}
+            </AppText>
+            {entry.toxCategory && (
+              <ToxicBadge toxCategory={entry.toxCategory} style={styles.badge} />
+            )}
+          </View>
+          <AppText color='muted'>{joinParts([date, entry.endTime, entry.cropText])}</AppText>
+          <CatalogStatusText entry={entry} />
+        </View>
+        <QueryBoundary query={siteQuery}>
+          {(site) => site && <SiteCard site={site} showsClient />}
+        </QueryBoundary>
+        <RepeatedGroupNotice entry={entry} />
+        <ButtonRow>
+          <Button
+            variant='outlined'
+            isCompact
+            label={t('logbook_view_client')}
+            onPress={() => navigation.popTo('ClientDetail', { clientId })}
+            testID='ViewClientButton'
+          />
+          <Button
+            isCompact
+            icon={Repeat}
+            label={t('logbook_repeat')}
+            onPress={() => navigation.navigate('EntryForm', { entryId, isRepeat: true })}
+            testID='RepeatEntryButton'
+          />
+        </ButtonRow>
+        <EntryFacts entry={entry} />
+        {productId && !entry.isWithdrawn && (
+          <Button
+            variant='outlined'
+            label={t('logbook_view_product')}
+            onPress={() => navigation.navigate('ProductDetail', { productId })}
+            testID='ViewProductButton'
+          />
+        )}
+      </ScrollBody>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10 },
+  title: { flexShrink: 1 },
+  badge: { alignSelf: 'center' },
+});
+
+export default EntryDetailScreen;

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import EmptyState from '../../components/EmptyState.js';
+import FloatingButton from '../../components/FloatingButton.js';
+import QueryBoundary from '../../components/QueryBoundary.js';
+import SectionStrip from '../../components/SectionStrip.js';
+import { useEntries } from '../../hooks/logbook/useEntries.js';
+import { useTranslation } from '../../hooks/useTranslation.js';
+import EntryRow from './EntryRow.js';
+import { LIST_PROPS } from './listProps.js';
+
+const renderEntry = ({ item }) => <EntryRow entry={item} />;
+
+/** The paged entries of `scope` (`{clientId, siteId?}`) below `children`, with the add button. */
+const EntryList = ({ scope, children }) => {
+  const navigation = useNavigation();
+  const { t } = useTranslation();
+  const { query, loadNextPage } = useEntries(scope);
+  return (
+    <>
+      <FlashList
+        {...LIST_PROPS}
+        data={query.isError ? [] : query.data}
+        renderItem={renderEntry}
+        onEndReached={loadNextPage}
+        ListHeaderComponent={
+          <>
+            {children}
+            <SectionStrip title={t('logbook_entries')} />
+          </>
+        }
+        ListEmptyComponent={
+          <QueryBoundary query={query}>
+            {() => <EmptyState message={t('logbook_entries_empty')} />}
+          </QueryBoundary>
+        }
+        testID='EntryList'
+      />
+      <FloatingButton
+        label={t('logbook_entry_add')}
+        onPress={() => navigation.navigate('EntryForm', scope)}
+        testID='AddEntryButton'
+      />
+    </>
+  );
+};
+
+export default EntryList;

@@ -1,0 +1,22 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import EmptyState from '../../components/EmptyState.js';
+import QueryBoundary from '../../components/QueryBoundary.js';
+import Screen from '../../components/Screen.js';
+import ScreenHeader from '../../components/ScreenHeader.js';
+import { useTranslation } from '../../hooks/useTranslation.js';
+
+/** Renders the screen `children(record)`, or one titled `title` while loading, failed or deleted. */
+const RecordBoundary = ({ query, title, children }) => {
+  const { t } = useTranslation();
+  if (query.data) return children(query.data);
+  return (
+    <Screen>
+      <ScreenHeader title={title} />
+      <QueryBoundary query={query}>
+        {() => <EmptyState icon={SearchX} message={t('logbook_missing')} />}
+      </QueryBoundary>
+    </Screen>
+  );
+};
+
+export default RecordBoundary;
