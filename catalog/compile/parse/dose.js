@@ -25,6 +25,10 @@ const LIST_SEPARATOR = /, | y /;
 /** `1,2 y 3` is either three values or 1.2 and 3. */
 const AMBIGUOUS_LIST = /^[1-9]\d*,\d+ y \d+$/;
 
+/** In `1.500 mL/ha` and `400 g/1.000 L`, the point may group thousands, as it does in Spain. */
+const AMBIGUOUS_POINT = /(?<![\d,.])[1-9]\d{0,2}\.\d{3}(?!\d)/;
+const SMALL_UNITS = ['mL', 'g'];
+
 const OTHER_DOSE = {
   doseBasis: 'other',
   doseMin: null,
@@ -36,8 +40,9 @@ const OTHER_DOSE = {
 const isPositive = (value) => Number(value) > 0;
 
 /** Returns the ascending values of `2`, `1 - 2` or `1.0, 1.5 y 2.0`, otherwise null. */
-const parseAmounts = (text) => {
+const parseAmounts = (text, unit) => {
   if (AMBIGUOUS_LIST.test(text)) return null;
+  if (SMALL_UNITS.includes(unit) && AMBIGUOUS_POINT.test(text)) return null;
   const isList = text.includes(' y ');
   const items = text.split(isList ? LIST_SEPARATOR : RANGE_SEPARATOR);
   // "100 150" is a range that lost its dash as likely as it is a number with grouped thousands.
@@ -53,6 +58,7 @@ const parseUnit = (text) =>
   Object.keys(UNIT_SPELLINGS).find((unit) => new RegExp(`^(${UNIT_SPELLINGS[unit]})$`).test(text));
 
 const parseBasis = (text) => {
+  if (AMBIGUOUS_POINT.test(text)) return null;
   for (const [doseBasis, pattern] of Object.entries(BASIS_PATTERNS)) {
     const match = text.match(pattern);
     const doseBasisQuantity = match && parseCertainDecimal(match[1] ?? '1');
@@ -67,13 +73,10 @@ const parseBasis = (text) => {
  */
 export const parseDose = (doseText) => {
   const groups = normalizeLabelText(doseText).match(DOSE)?.groups;
-  const amounts = groups && parseAmounts(groups.amounts);
-  const basis = groups && parseBasis(groups.basis);
+  if (!groups) return OTHER_DOSE;
+  const doseAmountUnit = parseUnit(groups.unit);
+  const amounts = parseAmounts(groups.amounts, doseAmountUnit);
+  const basis = parseBasis(groups.basis);
   if (!amounts || !basis) return OTHER_DOSE;
-  return {
-    ...basis,
-    doseMin: amounts[0],
-    doseMax: amounts.at(-1),
-    doseAmountUnit: parseUnit(groups.unit),
-  };
+  return { ...basis, doseMin: amounts[0], doseMax: amounts.at(-1), doseAmountUnit };
 };

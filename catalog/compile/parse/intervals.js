@@ -19,10 +19,11 @@ const QUALIFIED_DURATION = new RegExp(
 );
 const UNIT_IN_QUALIFIER = /\((horas?|semanas?|mes(es)?|anos?)\)/;
 const CLAUSE_SEPARATOR = /;|(?<!\bs)\. |, | y (?=\d)/;
-const GRAZING = /ganado|pastoreo/;
+const LIVESTOCK = /ganado|pastore/;
+const GRAZING = /(^|\(|para (el |la )?|antes del )(entrada del? ganado|pastoreo)/;
 const MEAT = /carne|sacrifici/;
 const MILK = /leche|orden[ao]|lactancia/;
-const PROHIBITION = /^no (se )?(us[ae]|utili[zc]|administr|apli[cq]|recomiend)\D*$/;
+const PROHIBITION = /^([a-z ]+: ?)?no (se )?(us[ae]|utili[zc]|administr|apli[cq]|recomiend)\D*$/;
 
 /** Returns the longest duration in a regular expression match, in `targetUnit`, or null. */
 const convertDuration = (match, targetUnit) => {
@@ -40,6 +41,9 @@ const convertDuration = (match, targetUnit) => {
 
 const parseClauseDays = (clause) =>
   UNIT_IN_QUALIFIER.test(clause) ? null : convertDuration(clause.match(QUALIFIED_DURATION), 'd');
+
+/** In `14 (no alimentar ganado)` the days may be about the harvest or about the animals. */
+const parseHarvestClause = (clause) => (LIVESTOCK.test(clause) ? null : parseClauseDays(clause));
 
 const parseWithdrawalClause = (clause) =>
   PROHIBITION.test(clause) ? INTERVAL_NEVER : parseClauseDays(clause);
@@ -65,7 +69,7 @@ export const parseReentryHours = (text) =>
 export const parsePreHarvest = (text) => {
   const clauses = splitClauses(text);
   const [grazingClauses, harvestClauses] = partition(clauses, (clause) => GRAZING.test(clause));
-  const preHarvestDays = selectLongest(harvestClauses.map(parseClauseDays));
+  const preHarvestDays = selectLongest(harvestClauses.map(parseHarvestClause));
   const grazingDays = selectLongest(grazingClauses.map(parseClauseDays));
 
   const plainMatch = normalizeLabelText(text).match(PLAIN_DURATION);

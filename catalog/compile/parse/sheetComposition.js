@@ -28,7 +28,7 @@ const splitFields = (item) =>
 const readItem = (row, item) => {
   const createError = (reason) => createCellError(row, 'ingredients', `"${item}": ${reason}`);
   const [name, amount, unit, ...extraFields] = splitFields(item);
-  if (!name || extraFields.some(Boolean) || (amount && !unit)) throw createError(FORMAT_HINT);
+  if (!name || extraFields.length > 0 || (amount && !unit)) throw createError(FORMAT_HINT);
   if (!amount) return { name, concentration: null, concentrationUnit: null };
 
   const { value, readings } = parseDecimal(amount);
@@ -40,4 +40,4 @@ const readItem = (row, item) => {
 
 /** Returns `{name, concentration, concentrationUnit}` for each item of a sheet's `ingredients`. */
 export const readSheetComposition = (row) =>
-  splitList(row.ingredients, /[;\n]/).map((item) => readItem(row, item));
+  splitList(row.ingredients, ';').map((item) => readItem(row, item));

@@ -13,7 +13,13 @@ const TOX_CONFLICT_MESSAGES = {
 };
 
 const buildSheetRecords = (sources, listings, registryRecords, vocabularies, report) => {
-  const joinSheet = createSheetJoiner(registryRecords, sources.sheetNames);
+  // The regulator's list may keep the old name of a renamed sheet.
+  const renamedPairs = sources.renames.map((row) => ({
+    registration_no: row.old_registration_no,
+    sheet_name: row.trade_name,
+    registry_name: row.old_trade_name,
+  }));
+  const joinSheet = createSheetJoiner(registryRecords, [...sources.sheetNames, ...renamedPairs]);
   const exclusionsByNumber = new Map(
     listings.map(({ registrationKey, exclusion }) => [registrationKey, exclusion]),
   );

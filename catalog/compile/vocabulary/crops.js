@@ -29,7 +29,8 @@ export const createCropVocabulary = (rows, report) => {
 
   const addCrop = (row, kind) => {
     const id = toSlug(row.crop);
-    if (!id || /[,;|]/.test(row.crop)) {
+    const isList = splitList(row.crop, /[,;|/]| [yeo] /i).filter(index.find).length > 1;
+    if (!id || isList) {
       throw createCellError(
         row,
         'crop',
