@@ -1,0 +1,87 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import {
+  openUserDatabase,
+  USER_DATABASE_NAME,
+} from '../../src/services/database/openUserDatabase.js';
+import { insertLogbook } from './logbookFactory.js';
+import { createNodeSqlite } from './nodeSqlite.js';
+import { createTempDirectory, removeDirectory } from './paths.js';
+
+const locate = (page, testID) => page.getByTestId(testID).filter({ visible: true });
+
+/** Runs in the page: stores a database file where the preview's `sqlite` service reads it. */
+const storeDatabaseFile = ({ name, base64 }) =>
+  new Promise((resolve, reject) => {
+    const request = indexedDB.open('keyval-store');
+    request.onerror = () => reject(request.error);
+    request.onsuccess = () => {
+      const transaction = request.result.transaction('keyval', 'readwrite');
+      const bytes = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
+      transaction.objectStore('keyval').put(bytes, name);
+      transaction.oncomplete = () => resolve();
+    };
+  });
+
+/** Replaces the open preview's user data with `logbook`, and reloads it on the Logbook tab. */
+export const installLogbook = async (page, logbook) => {
+  const directory = createTempDirectory();
+  const userDb = await openUserDatabase(createNodeSqlite({ directory }));
+  await insertLogbook(userDb, logbook);
+  await userDb.close();
+  const base64 = fs.readFileSync(path.join(directory, USER_DATABASE_NAME), 'base64');
+  removeDirectory(directory);
+  await page.evaluate(storeDatabaseFile, { name: USER_DATABASE_NAME, base64 });
+  await page.goto(new URL('/logbook', page.url()).href);
+  await locate(page, 'SitePreviewList').waitFor();
+};
+
+/** Presses Save and waits for the screen `nextTestID`. */
+export const saveForm = async (page, nextTestID) => {
+  await locate(page, 'SaveButton').last().click();
+  await locate(page, nextTestID).waitFor();
+};
+
+/** Adds a client from the Logbook tab, which opens it. */
+export const addClient = async (page, name) => {
+  await locate(page, 'AddClientButton').click();
+  await locate(page, 'NameInput').fill(name);
+  await saveForm(page, 'ClientDetail');
+};
+
+const searchPicker = async (page, fieldTestID, query) => {
+  await locate(page, fieldTestID).click();
+  await locate(page, 'SheetSearchInput').fill(query);
+};
+
+/** Picks the catalog product `tradeName` in the entry form. */
+export const pickProduct = async (page, tradeName) => {
+  await searchPicker(page, 'ProductField', tradeName);
+  await locate(page, 'ProductRow').getByText(tradeName, { exact: true }).first().click();
+};
+
+/** Types a product that is not in the catalog in the entry form. */
+export const typeProduct = async (page, tradeName) => {
+  await searchPicker(page, 'ProductField', tradeName);
+  await locate(page, 'UseTypedTextButton').click();
+};
+
+/** Picks the first label use that matches `query` in the entry form. */
+export const pickLabelUse = async (page, query) => {
+  await searchPicker(page, 'LabelUsesButton', query);
+  await locate(page, 'UseOption').first().click();
+};
+
+/** Sets a date or time field. */
+export const pickDateTime = async (page, fieldTestID, value) => {
+  await locate(page, fieldTestID).click();
+  await locate(page, 'DatePickerInput').fill(value);
+  await locate(page, 'DatePickerConfirm').click();
+};
+
+/** Fills text inputs in order, given as `{testID: text}`. */
+export const fillInputs = async (page, textsByTestID) => {
+  for (const [testID, text] of Object.entries(textsByTestID)) {
+    await locate(page, testID).fill(text);
+  }
+};
