@@ -12,6 +12,7 @@ import calculatorRoutes from '../screens/calculator/routes.js';
 import logbookRoutes from '../screens/logbook/routes.js';
 import exportRoutes from '../screens/export/routes.js';
 import updateRoutes from '../screens/update/routes.js';
+import backupRoutes from '../screens/backup/routes.js';
 import menuRoutes from '../screens/menu/routes.js';
 
 /** Every screen by route name: `{component, path?, hidesTabBar?}`. `path` makes it a deep link. */
@@ -25,6 +26,7 @@ export const ROUTES = {
   ...logbookRoutes,
   ...exportRoutes,
   ...updateRoutes,
+  ...backupRoutes,
   ...menuRoutes,
 };
 

@@ -1,8 +1,8 @@
-import CRC32 from 'crc-32';
 import mapValues from 'lodash-es/mapValues.js';
 import noop from 'lodash-es/noop.js';
 import zipObject from 'lodash-es/zipObject.js';
 import { z } from 'zod';
+import { createChecksum } from '../checksum.js';
 import { CATALOG_SCHEMA_VERSION, CATALOG_TABLES } from './tables.js';
 import { UpdateError } from './UpdateError.js';
 import { assertSupportedSchema, validateCatalog } from './validate.js';
@@ -22,8 +22,6 @@ const releaseSchema = z.object({
   productCount: z.int(),
 });
 const headerSchema = releaseSchema.extend({ checksum: z.string() });
-
-const formatChecksum = (crc) => (crc >>> 0).toString(16).padStart(8, '0');
 
 const escapeCharacter = (character) =>
   `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`;
@@ -52,12 +50,14 @@ export const toRowObjects = (arrayTables) =>
  */
 export const serializePayload = ({ version, publishedAt, tables }) => {
   const tablesText = JSON.stringify(tables).replace(NON_ASCII_CHARACTER, escapeCharacter);
+  const checksum = createChecksum();
+  checksum.addText(tablesText);
   const headerText = JSON.stringify({
     schemaVersion: CATALOG_SCHEMA_VERSION,
     version,
     publishedAt,
     productCount: tables.products.length,
-    checksum: formatChecksum(CRC32.str(tablesText)),
+    checksum: checksum.getDigest(),
     tablesLength: tablesText.length,
   });
   const payloadText = `${headerText.slice(0, -1)}${TABLES_PREFIX}${tablesText}}`;
@@ -97,14 +97,12 @@ const splitPayload = (payloadText) => {
 };
 
 const computeChecksum = async (text, start, end, afterSlice) => {
-  const encoder = new TextEncoder();
-  let crc = 0;
+  const checksum = createChecksum();
   for (let offset = start; offset < end; offset += CHECKSUM_SLICE_LENGTH) {
-    const slice = text.slice(offset, Math.min(offset + CHECKSUM_SLICE_LENGTH, end));
-    crc = CRC32.buf(encoder.encode(slice), crc);
+    checksum.addText(text.slice(offset, Math.min(offset + CHECKSUM_SLICE_LENGTH, end)));
     await afterSlice();
   }
-  return formatChecksum(crc);
+  return checksum.getDigest();
 };
 
 /**

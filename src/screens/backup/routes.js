@@ -1,0 +1,5 @@
+import BackupScreen from './BackupScreen.js';
+
+export default {
+  Backup: { component: BackupScreen, path: 'backup' },
+};
