@@ -1,4 +1,4 @@
-import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
+import Scale from 'lucide-react-native/icons/scale';
 import { useState } from 'react';
 import { View } from 'react-native';
 import Button from '../../components/Button.js';
@@ -51,7 +51,7 @@ const CompareScreen = ({ navigation, route }) => {
       />
     ) : (
       <ScrollBody isFullWidth>
-        <EmptyState icon={GitCompareArrows} message={t('compare_empty')}>
+        <EmptyState icon={Scale} message={t('compare_empty')}>
           <Button
             label={t('compare_choose')}
             onPress={() => openPicker(emptySideIndex)}

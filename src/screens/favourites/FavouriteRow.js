@@ -42,7 +42,7 @@ const FavouriteRow = ({ favourite, onRemove }) => {
 
   const handleSwipeOpen = async () => {
     await onRemove(favourite);
-    // The row stays mounted when the removal fails, and when the list recycles it.
+    // The row stays mounted when the removal fails.
     swipeableRef.current?.reset();
     handleSwipeEnd();
   };

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
+import Scale from 'lucide-react-native/icons/scale';
 import Star from 'lucide-react-native/icons/star';
 import { useMemo, useState } from 'react';
 import AppText from '../../components/AppText.js';
@@ -54,13 +54,14 @@ const FavouritesScreen = ({ navigation }) => {
         trailing={<CompareCheckbox product={item.product} selection={selection} />}
       />
     ) : (
-      <FavouriteRow favourite={item} onRemove={removeFavourite} />
+      // The key stops the list from recycling a row in mid-swipe for another favourite.
+      <FavouriteRow key={item.productId} favourite={item} onRemove={removeFavourite} />
     );
 
   const compareFooter =
     selection.selectedIds.length === 2 ? (
       <Button
-        icon={GitCompareArrows}
+        icon={Scale}
         label={t('compare_selected', { count: 2 })}
         onPress={handleCompare}
         testID='CompareSelectedButton'
@@ -78,7 +79,7 @@ const FavouritesScreen = ({ navigation }) => {
             <Button
               variant='text'
               isCompact
-              icon={isSelecting ? null : GitCompareArrows}
+              icon={isSelecting ? null : Scale}
               label={t(isSelecting ? 'cancel' : 'compare_title')}
               onPress={toggleCompareMode}
               testID='CompareModeButton'

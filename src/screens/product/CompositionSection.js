@@ -1,7 +1,7 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
-import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
-import { View } from 'react-native';
+import Scale from 'lucide-react-native/icons/scale';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
 import DetailField from '../../components/DetailField.js';
@@ -48,7 +48,7 @@ const CompositionSection = ({ product }) => {
       <Button
         variant='outlined'
         isCompact
-        icon={GitCompareArrows}
+        icon={Scale}
         label={t('product_compare')}
         onPress={() => navigation.navigate('Compare', params)}
       />
@@ -66,12 +66,14 @@ const IngredientRow = ({ ingredient, hasGroup }) => {
   ]);
   return (
     <View accessible testID='IngredientRow'>
-      <AppText variant='row' font='bold'>
-        {formatIngredientName(ingredient)}
-      </AppText>
-      <AppText variant='paragraph'>
-        {formatConcentration(translator, ingredient) ?? t('product_no_concentration')}
-      </AppText>
+      <View style={styles.ingredient}>
+        <AppText variant='row' font='bold' style={styles.text}>
+          {formatIngredientName(ingredient)}
+        </AppText>
+        <AppText variant='paragraph' style={styles.text}>
+          {formatConcentration(translator, ingredient) ?? t('product_no_concentration')}
+        </AppText>
+      </View>
       {Boolean(details) && (
         <AppText variant='label' color='muted'>
           {details}
@@ -80,5 +82,16 @@ const IngredientRow = ({ ingredient, hasGroup }) => {
     </View>
   );
 };
+
+const styles = StyleSheet.create({
+  ingredient: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
+  text: { flexShrink: 1 },
+});
 
 export default CompositionSection;

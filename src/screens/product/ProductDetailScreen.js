@@ -1,4 +1,4 @@
-import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
+import Scale from 'lucide-react-native/icons/scale';
 import { useState } from 'react';
 import IconButton from '../../components/IconButton.js';
 import Screen from '../../components/Screen.js';
@@ -25,7 +25,7 @@ const ProductDetailScreen = ({ navigation, route }) => {
           product && (
             <>
               <IconButton
-                icon={GitCompareArrows}
+                icon={Scale}
                 label={t('compare_title')}
                 onPress={() => navigation.navigate('Compare', route.params)}
                 testID='CompareButton'

@@ -9,6 +9,9 @@ import { formatGroups } from '../../domain/resistance.js';
 import { useStyles } from '../../hooks/useTheme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 
+/** A longer trade name is set smaller, so that the band stays in the first viewport. */
+const MAX_DISPLAY_NAME_LENGTH = 36;
+
 /** What identifies a container: type, name, ingredient, company and number, then its hazards. */
 const ProductHeading = ({ product }) => {
   const styles = useStyles(createStyles);
@@ -24,7 +27,13 @@ const ProductHeading = ({ product }) => {
             product.hasAllGroups && formatGroups(product.groups),
           ])}
         </AppText>
-        <AppText variant='display' role='heading' selectable testID='ProductName'>
+        <AppText
+          variant={product.tradeName.length > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display'}
+          font='bold'
+          role='heading'
+          selectable
+          testID='ProductName'
+        >
           {product.tradeName}
         </AppText>
         {product.ingredients.length > 0 && (

@@ -19,7 +19,7 @@ export default {
   product_notice_unlisted_name:
     'This product was not found in this catalog’s COFEPRIS list. Check that it has a registration in force.',
   product_notice_old_scale: 'Registered on the older scale (I to IV): it may no longer be sold.',
-  product_crop_field: { one: 'Crop or use', other: 'Crop or use (%{countText} on the sheet)' },
+  product_crop_field: { one: 'Crop or use', other: 'Crop or use (%{countText})' },
   product_crop_choose: 'Choose a crop or use',
   product_crop_search: 'Search crops',
   product_crop_missing: 'This product’s sheet does not include the crop you were looking for.',

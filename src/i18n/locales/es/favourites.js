@@ -3,7 +3,7 @@ export default {
   favourites_remove: 'Quitar de favoritos',
   favourites_remove_named: 'Quitar %{name} de favoritos',
   favourites_remove_short: 'Quitar',
-  favourites_removed: 'Se quitó de favoritos',
+  favourites_removed: 'Favorito quitado',
   favourites_empty: 'Toca la estrella de un producto para guardarlo.',
   favourites_find_product: 'Buscar un producto',
   favourites_sort_date: 'Más recientes',

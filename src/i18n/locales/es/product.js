@@ -19,7 +19,7 @@ export default {
   product_notice_unlisted_name:
     'No encontramos este producto en la lista de COFEPRIS de este catálogo. Confirma que tenga registro vigente.',
   product_notice_old_scale: 'Registro con la escala anterior (I a IV): puede que ya no se venda.',
-  product_crop_field: { one: 'Cultivo o uso', other: 'Cultivo o uso (%{countText} en la ficha)' },
+  product_crop_field: { one: 'Cultivo o uso', other: 'Cultivo o uso (%{countText})' },
   product_crop_choose: 'Elige un cultivo o uso',
   product_crop_search: 'Buscar cultivo',
   product_crop_missing: 'La ficha de este producto no incluye el cultivo que buscabas.',

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
+import Scale from 'lucide-react-native/icons/scale';
 import AppText from '../../../components/AppText.js';
 import Button from '../../../components/Button.js';
 import CompareCheckbox from '../../../components/CompareCheckbox.js';
@@ -45,7 +45,7 @@ const RelatedProductList = ({ product, use, ...listProps }) => {
       <AppText color='muted'>{t('compare_select_hint')}</AppText>
     ) : (
       <Button
-        icon={GitCompareArrows}
+        icon={Scale}
         label={t('compare_selected', { count: selectedIds.length, name: product.tradeName })}
         onPress={handleCompare}
         testID='CompareSelectedButton'
