@@ -32,7 +32,7 @@ const ScreenHeader = ({ title, actions, isModal = false }) => {
 
 const createStyles = () => ({
   header: { minHeight: 60, flexDirection: 'row', alignItems: 'center', padding: 6 },
-  title: { flex: 1, marginRight: 6 },
+  title: { flex: 1, minWidth: 0, marginRight: 6 },
 });
 
 export default ScreenHeader;
