@@ -1,8 +1,7 @@
 import { useState } from 'react';
-import { getEntityLabels } from '../domain/search/entityLabels.js';
-import { useEntitySearch } from '../hooks/search/useEntitySearch.js';
+import { useEntries } from '../hooks/browse/useEntries.js';
 import { useTranslation } from '../hooks/useTranslation.js';
-import ListRow from './ListRow.js';
+import EntityRow from './EntityRow.js';
 import PickerSheet from './PickerSheet.js';
 
 /**
@@ -13,9 +12,9 @@ const CropPickerSheet = ({ isOpen, ...pickerProps }) =>
   isOpen ? <OpenCropPicker {...pickerProps} /> : null;
 
 const OpenCropPicker = ({ onSelect, ...sheetProps }) => {
-  const { t, language } = useTranslation();
+  const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const cropsQuery = useEntitySearch('crop', query);
+  const cropsQuery = useEntries('crop', query);
 
   const handlePress = (crop) => {
     onSelect(crop);
@@ -29,10 +28,11 @@ const OpenCropPicker = ({ onSelect, ...sheetProps }) => {
       placeholder={t('search_in_crop')}
       itemsQuery={cropsQuery}
       renderItem={({ item: crop }) => (
-        <ListRow
-          {...getEntityLabels(crop, language)}
+        <EntityRow
+          entity={crop}
+          trailingText={null}
           trailing={null}
-          onPress={() => handlePress(crop)}
+          onPress={handlePress}
           testID='CropRow'
         />
       )}

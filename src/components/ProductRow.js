@@ -8,10 +8,17 @@ import Touchable from './Touchable.js';
 import ToxicBadge from './ToxicBadge.js';
 
 /**
- * The list row of a product summary. `onPress` receives the product, and `trailing` stands at the
- * row's end, outside the pressable area.
+ * The list row of a product summary. `onPress` receives the product, `children` follow its texts,
+ * and `trailing` stands at the row's end, outside the pressable area.
  */
-const ProductRow = ({ product, onPress, trailing, testID = 'ProductRow', ...pressableProps }) => {
+const ProductRow = ({
+  product,
+  onPress,
+  trailing,
+  children,
+  testID = 'ProductRow',
+  ...pressableProps
+}) => {
   const styles = useStyles(createStyles);
   return (
     <View style={styles.row}>
@@ -34,6 +41,7 @@ const ProductRow = ({ product, onPress, trailing, testID = 'ProductRow', ...pres
           {[product.companyName, product.registrationNo].filter(Boolean).join('\n')}
         </AppText>
         {Boolean(product.hasUseTable) && <UseTableMark product={product} />}
+        {children}
       </Touchable>
       {trailing}
     </View>

@@ -10,18 +10,12 @@ export const getLocalizedName = ({ name, nameEn }, language) =>
 export const sortByLocalizedName = (entities, language) =>
   sortBy(entities, (entity) => toSortKey(getLocalizedName(entity, language)));
 
-/**
- * Returns the `title`, `subtitle` and `subtitleFont` of an entity's row. When a query matched only
- * a synonym, the title adds it, so that the user sees why the row is listed.
- */
-export const getEntityLabels = (entity, language) => {
-  const { scientificName, queryKey, matchedTerm } = entity;
-  const name = getLocalizedName(entity, language);
-  const containsQuery = (text) => text && toSearchKey(text).includes(queryKey);
-  const isSynonymMatch = matchedTerm && ![name, scientificName].some(containsQuery);
-  return {
-    title: isSynonymMatch ? `${name} · ${matchedTerm}` : name,
-    subtitle: scientificName,
-    subtitleFont: 'italic',
-  };
+/** Returns the name of a catalog entry in the language of `translator`. */
+export const formatEntityName = ({ t, language }, entity) =>
+  entity.kind === 'type' ? t(`type_${entity.id}`) : getLocalizedName(entity, language);
+
+/** Returns the synonym through which a query found `entity`, unless a name on its row matches. */
+export const getMatchedSynonym = ({ scientificName, queryKey, matchedTerm }, displayedName) => {
+  const containsQuery = (name) => name && toSearchKey(name).includes(queryKey);
+  return matchedTerm && ![displayedName, scientificName].some(containsQuery) ? matchedTerm : null;
 };

@@ -3,11 +3,15 @@ import { splitWords, toSearchKey, toSearchWords } from '../text.js';
 
 export const MIN_QUERY_LENGTH = 2;
 
+/** Queries that show a new user what the search understands. */
+export const EXAMPLE_QUERIES = ['cogollero maíz', 'glifosato', 'fungicida papa', 'aguacate'];
+
 /** How well a result matches, best first. `otherFields` is a product matched beyond its name. */
 export const MATCH_RANKS = { exact: 0, prefix: 1, wordPrefix: 2, substring: 3, otherFields: 4 };
 
 /** A query with more keywords is matched only as a whole. Each keyword adds subqueries. */
 const MAX_KEYWORD_COUNT = 8;
+const PHRASE_LENGTHS = [1, 2, 3];
 const MIN_STEM_LENGTH = 4;
 const MIN_TYPE_KEYWORD_LENGTH = 4;
 
@@ -24,8 +28,10 @@ const TYPE_WORDS = {
   fertilizer: ['fertilizante', 'fertilizer', 'abono'],
 };
 
-/** The search key of part of a registration number: its prefix, or a serial with some context. */
-const REGISTRATION_KEY_PATTERN = /^r[as]co|.\d{3}|\d{3}./;
+const REGISTRATION_PREFIX = 'rsco';
+
+/** Part of a registration number: its rarer prefix, or three digits with some context. */
+const REGISTRATION_PART_PATTERN = /^raco|.\d{3}|\d{3}./;
 
 /** Removes a plural ending, so that `pulgones` is a prefix of both `pulgon` and `pulgones`. */
 const stemWord = (word) =>
@@ -40,6 +46,11 @@ const findProductType = (stem) =>
         TYPE_WORDS[type].some((typeWord) => typeWord.startsWith(stem)),
       );
 
+const listPhraseKeys = (words) =>
+  words.flatMap((_word, start) =>
+    PHRASE_LENGTHS.map((length) => words.slice(start, start + length).join('')),
+  );
+
 /** Tells whether `text` is long enough to start a search. */
 export const isSearchable = (text) => text.trim().length >= MIN_QUERY_LENGTH;
 
@@ -50,22 +61,28 @@ export const isStopWord = (word) => STOP_WORDS.has(word);
 export const listTypeWords = () => Object.values(TYPE_WORDS).flat();
 
 /**
- * Parses typed text.
- * @returns {{key: string, words: string, keywords: {stem: string, type?: string}[],
- *   isRegistrationLike: boolean}} `key` and `words` compare with the catalog's `searchKey` and
- *   `searchWords` columns. A keyword has a `type` when it names a product type.
+ * @typedef {object} SearchQuery
+ * @property {string} key - Compares with the catalog's `searchKey` columns.
+ * @property {string} words - Compares with its `searchWords` columns.
+ * @property {{stem: string, type?: string}[]} keywords - `type` is the product type that one names.
+ * @property {string[]} phraseKeys - The keys of the whole text and of its runs of adjacent words.
+ * @property {boolean} isNumberPrefix - The text is the start of a registration number.
+ * @property {boolean} isNumberPart - The text may be a part of one.
  */
+
+/** Parses typed text into a `SearchQuery`. */
 export const parseSearchQuery = (text) => {
   const key = toSearchKey(text);
-  const significantWords = splitWords(text).filter((word) => !isStopWord(word));
+  const words = splitWords(text);
+  const significantWords = words.filter((word) => !isStopWord(word));
   const stems = uniq(significantWords.map(stemWord));
+  const hasKeywords = stems.length <= MAX_KEYWORD_COUNT;
   return {
     key,
     words: toSearchWords(text),
-    keywords:
-      stems.length > MAX_KEYWORD_COUNT
-        ? []
-        : stems.map((stem) => ({ stem, type: findProductType(stem) })),
-    isRegistrationLike: REGISTRATION_KEY_PATTERN.test(key),
+    keywords: hasKeywords ? stems.map((stem) => ({ stem, type: findProductType(stem) })) : [],
+    phraseKeys: uniq([key, ...listPhraseKeys(words)]),
+    isNumberPrefix: key.startsWith(REGISTRATION_PREFIX),
+    isNumberPart: REGISTRATION_PART_PATTERN.test(key),
   };
 };

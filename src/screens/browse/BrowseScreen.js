@@ -1,13 +1,43 @@
+import { useState } from 'react';
+import FilterButton from '../../components/FilterButton.js';
 import Screen from '../../components/Screen.js';
+import SearchField from '../../components/SearchField.js';
+import SegmentBar from '../../components/SegmentBar.js';
 import TabHeader from '../../components/TabHeader.js';
+import { useSearchText } from '../../hooks/search/useSearchText.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
+import EntryList from './EntryList.js';
 
-/** The first screen of the Browse tab. */
+const SEGMENT_KINDS = ['crop', 'pest', 'ingredient', 'company', 'type'];
+
+/** The catalog's crops, pests, ingredients, companies and types, as alphabetical lists. */
 const BrowseScreen = () => {
   const { t } = useTranslation();
+  const [kind, setKind] = useState(SEGMENT_KINDS[0]);
+  const [text, setText] = useSearchText();
+
+  const handleKindChange = (newKind) => {
+    setKind(newKind);
+    setText('');
+  };
+
   return (
-    <Screen>
-      <TabHeader title={t('tab_browse')} />
+    <Screen testID='BrowseScreen'>
+      <TabHeader title={t('tab_browse')}>
+        <SearchField
+          value={text}
+          onChangeText={setText}
+          placeholder={t(`search_in_${kind}`)}
+          testID='BrowseSearchInput'
+        />
+        <FilterButton isBoxed />
+      </TabHeader>
+      <SegmentBar
+        options={SEGMENT_KINDS.map((value) => ({ value, label: t(`browse_segment_${value}`) }))}
+        value={kind}
+        onChange={handleKindChange}
+      />
+      <EntryList key={kind} kind={kind} text={text} />
     </Screen>
   );
 };

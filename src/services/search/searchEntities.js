@@ -1,4 +1,4 @@
-import { raw, sqltag as sql } from 'sql-template-tag';
+import { join, raw, sqltag as sql } from 'sql-template-tag';
 import { sortByLocalizedName } from '../../domain/search/entityLabels.js';
 import { parseSearchQuery } from '../../domain/search/searchQuery.js';
 import { buildRankSql, runQuery } from './searchSql.js';
@@ -28,6 +28,8 @@ const ENTITY_TABLES = {
   company: { tableName: 'companies', columnNames: [] },
 };
 
+export const ENTITY_KINDS = Object.keys(ENTITY_TABLES);
+
 const OPTIONAL_COLUMN_NAMES = ['nameEn', 'scientificName', 'prohibitedSince'];
 
 const buildColumnsSql = (kind) => {
@@ -45,8 +47,18 @@ export const selectEntityMatches = (kind, query) => sql`SELECT ${buildColumnsSql
   CROSS JOIN ${raw(ENTITY_TABLES[kind].tableName)} ON id = entityId
   WHERE productCount > 0 ORDER BY matchRank, productCount DESC, sortKey`;
 
-const selectAllEntities = (kind) => sql`SELECT ${buildColumnsSql(kind)}
-  FROM ${raw(ENTITY_TABLES[kind].tableName)} WHERE productCount > 0`;
+/**
+ * Selects the prohibitions with a name whose whole key is one of `searchKeys`, in the columns of
+ * `selectEntityMatches`. A partial match never counts: 2,4-D is not the prohibited 2,4-DB.
+ */
+export const selectProhibitions = (searchKeys) => sql`SELECT 'prohibition', id, name, 0, nameEn,
+    NULL, since, NULL, NULL, NULL
+  FROM prohibitions WHERE id IN (SELECT entityId FROM searchTerms
+    WHERE kind = 'prohibition' AND searchKey IN (${join(searchKeys)}))`;
+
+/** Selects the entities of `kind` that satisfy the SQL `condition`. */
+export const selectEntities = (kind, condition) => sql`SELECT ${buildColumnsSql(kind)}
+  FROM ${raw(ENTITY_TABLES[kind].tableName)} WHERE ${condition}`;
 
 /**
  * Returns the entities of `kind` that have products and match `text`, best first. Blank text
@@ -55,7 +67,8 @@ const selectAllEntities = (kind) => sql`SELECT ${buildColumnsSql(kind)}
  */
 export const searchEntities = async (catalog, { kind, text = '', language }) => {
   if (text.trim() === '') {
-    return sortByLocalizedName(await runQuery(catalog, selectAllEntities(kind)), language);
+    const entities = await runQuery(catalog, selectEntities(kind, sql`productCount > 0`));
+    return sortByLocalizedName(entities, language);
   }
   const query = parseSearchQuery(text);
   return query.key === '' ? [] : runQuery(catalog, selectEntityMatches(kind, query));

@@ -1,82 +1,56 @@
-import maxBy from 'lodash-es/maxBy.js';
-import { empty, join, sqltag as sql } from 'sql-template-tag';
-import { MIN_QUERY_LENGTH, parseSearchQuery } from '../../domain/search/searchQuery.js';
-import { buildKeywordSql } from './keywordSql.js';
-import { buildRankSql, queryProductPage } from './searchSql.js';
+import { empty, raw, sqltag as sql } from 'sql-template-tag';
+import {
+  MATCH_RANKS,
+  MIN_QUERY_LENGTH,
+  parseSearchQuery,
+} from '../../domain/search/searchQuery.js';
+import { buildKeywordMatch } from './keywordMatches.js';
+import {
+  buildPrefixSql,
+  buildRankSql,
+  inlineInteger,
+  queryProductPage,
+  selectProductsByName,
+} from './searchSql.js';
 
-/** A shorter keyword starts so many names that it selects most of the catalog. */
-const MIN_ANCHOR_LENGTH = 3;
+/** Up to this key length, thousands of names can contain the key and many start with it. */
+const MAX_SHORT_KEY_LENGTH = 3;
 
-/** Sorts after every character of a search key, so `key + KEY_UPPER_BOUND` ends a prefix range. */
-const KEY_UPPER_BOUND = '~';
+const FROM_PRODUCTS = raw('FROM products CROSS JOIN records ON records.id = products.recordId');
+const JOIN_USES = raw('LEFT JOIN uses ON uses.recordId = records.id');
+const NO_USE_COLUMNS = raw('NULL AS cropId, NULL AS pestId');
+const SQL_FALSE = raw('0');
 
-const selectMatches = (query, condition) => sql`SELECT sortOrder, hasUseTable,
-    ${buildRankSql(query)} AS matchRank, NULL AS cropId, NULL AS pestId
-  FROM products CROSS JOIN records ON records.id = products.recordId WHERE ${condition}`;
+const selectByNamePrefix = (query) => sql`SELECT sortOrder, hasUseTable,
+    ${buildRankSql(query)} AS matchRank, ${NO_USE_COLUMNS}
+  ${FROM_PRODUCTS} WHERE ${buildPrefixSql('searchKey', query.key)}`;
 
-const selectByName = (text) => sql`SELECT sortOrder FROM products WHERE instr(searchKey, ${text})`;
+const selectByNumberPrefix = ({ key }) => sql`SELECT sortOrder, hasUseTable,
+    CASE WHEN registrationKey = ${key} THEN ${inlineInteger(MATCH_RANKS.exact)}
+      ELSE ${inlineInteger(MATCH_RANKS.prefix)} END AS matchRank, ${NO_USE_COLUMNS}
+  FROM records CROSS JOIN products ON products.recordId = records.id
+  WHERE ${buildPrefixSql('registrationKey', key)}`;
 
-const unionByRegistration = ({ key, isRegistrationLike }) =>
-  isRegistrationLike
-    ? sql`UNION ALL SELECT sortOrder FROM products
-      WHERE recordId IN (SELECT id FROM records WHERE instr(registrationKey, ${key}))`
-    : empty;
+/** The crop that the keywords name, and the pest if they name only one. A name match has neither. */
+const buildUseColumns = ({ key }, { namesCrop, namesPest }) => sql`
+  min(CASE WHEN ${namesCrop ?? SQL_FALSE} AND NOT instr(searchKey, ${key}) THEN uses.cropId END)
+    AS cropId,
+  CASE WHEN max(${namesPest ?? SQL_FALSE}) AND NOT instr(searchKey, ${key})
+    AND min(uses.pestId) = max(uses.pestId) THEN min(uses.pestId) END AS pestId`;
 
-/**
- * Selects the products whose name or number contains the query, or in which every keyword matches
- * a field; crop and pest keywords must match one use row. Only products that match the `anchor`
- * keyword are examined. A keyword names the use only when the product itself does not match it.
- */
-const selectKeywordMatches = (query, anchor) => {
-  const fragments = query.keywords.map(buildKeywordSql);
-  const joinFragments = (buildFragment, separator) => join(fragments.map(buildFragment), separator);
-  const namesCrop = joinFragments(
-    ({ matchesCrop, matchesProduct }) => sql`${matchesCrop} AND NOT ${matchesProduct}`,
-    ' OR ',
-  );
-  const namesPest = joinFragments(
-    ({ matchesPest, matchesProduct }) => sql`${matchesPest} AND NOT ${matchesProduct}`,
-    ' OR ',
-  );
-  const matchesEveryKeyword = joinFragments(
-    ({ matchesProduct, matchesCrop, matchesPest }) =>
-      sql`(${matchesProduct} OR ${matchesCrop} OR ${matchesPest})`,
-    ' AND ',
-  );
-  const anchorRecordIds = fragments[query.keywords.indexOf(anchor)].recordIds;
-
-  return sql`WITH ${joinFragments(({ tableExpression }) => tableExpression, ', ')}
-    SELECT sortOrder, hasUseTable, ${buildRankSql(query)} AS matchRank,
-      min(CASE WHEN NOT instr(searchKey, ${query.key}) AND (${namesCrop}) THEN uses.cropId END)
-        AS cropId,
-      CASE WHEN min(uses.pestId) = max(uses.pestId) THEN
-        min(CASE WHEN NOT instr(searchKey, ${query.key}) AND (${namesPest}) THEN uses.pestId END)
-        END AS pestId
-    FROM products CROSS JOIN records ON records.id = products.recordId
-    LEFT JOIN uses ON uses.recordId = records.id
-    WHERE sortOrder IN (${selectByName(anchor.stem)} ${unionByRegistration(query)}
-      UNION ALL SELECT sortOrder FROM products WHERE recordId IN (${anchorRecordIds}))
-    AND (instr(searchKey, ${query.key}) OR instr(registrationKey, ${query.key})
-      OR ${matchesEveryKeyword})
+/** Selects the products whose name or number contains the query, or that satisfy `keywordMatch`. */
+const selectByAnyField = (query, keywordMatch) => {
+  const { key, isNumberPart } = query;
+  const needsUses = Boolean(keywordMatch?.namesCrop ?? keywordMatch?.namesPest);
+  const matchesNumber = isNumberPart ? sql`instr(registrationKey, ${key})` : SQL_FALSE;
+  return sql`SELECT sortOrder, hasUseTable, ${buildRankSql(query)} AS matchRank,
+      ${needsUses ? buildUseColumns(query, keywordMatch) : NO_USE_COLUMNS}
+    ${FROM_PRODUCTS} ${needsUses ? JOIN_USES : empty}
+    WHERE sortOrder IN (${keywordMatch?.candidates ?? selectProductsByName(key)}
+      UNION ALL SELECT sortOrder FROM products
+      WHERE recordId IN (SELECT id FROM records WHERE ${matchesNumber}))
+    AND (instr(searchKey, ${key}) OR ${matchesNumber} OR ${keywordMatch?.condition ?? SQL_FALSE})
     GROUP BY sortOrder`;
-};
-
-const selectPrefixMatches = (query) =>
-  selectMatches(
-    query,
-    sql`searchKey >= ${query.key} AND searchKey < ${query.key + KEY_UPPER_BOUND}`,
-  );
-
-const selectAllMatches = (query) => {
-  const anchor = maxBy(
-    query.keywords.filter(({ stem, type }) => !type && stem.length >= MIN_ANCHOR_LENGTH),
-    ({ stem }) => stem.length,
-  );
-  if (anchor) return selectKeywordMatches(query, anchor);
-  return selectMatches(
-    query,
-    sql`sortOrder IN (${selectByName(query.key)} ${unionByRegistration(query)})`,
-  );
 };
 
 /**
@@ -88,8 +62,13 @@ const selectAllMatches = (query) => {
 export const searchProducts = async (catalog, text, page) => {
   const query = parseSearchQuery(text);
   if (query.key.length < MIN_QUERY_LENGTH) return [];
-  // Prefix matches rank first and are read from an index: a page that they fill needs no scan.
-  const prefixMatches = await queryProductPage(catalog, selectPrefixMatches(query), page);
-  if (prefixMatches.length === page.limit) return prefixMatches;
-  return queryProductPage(catalog, selectAllMatches(query), page);
+  if (query.isNumberPrefix) return queryProductPage(catalog, selectByNumberPrefix(query), page);
+
+  if (query.key.length <= MAX_SHORT_KEY_LENGTH) {
+    // Prefix matches rank first, so a page that they fill is complete.
+    const prefixMatches = await queryProductPage(catalog, selectByNamePrefix(query), page);
+    if (prefixMatches.length === page.limit) return prefixMatches;
+  }
+  const keywordMatch = await buildKeywordMatch(catalog, query.keywords);
+  return queryProductPage(catalog, selectByAnyField(query, keywordMatch), page);
 };

@@ -12,6 +12,18 @@ export const inlineInteger = (value) => raw(String(Math.trunc(value)));
 export const buildPageSql = ({ limit, offset = 0 }) =>
   sql`LIMIT ${inlineInteger(limit)} OFFSET ${inlineInteger(offset)}`;
 
+/** Sorts after every character of a search key, so `key + KEY_UPPER_BOUND` ends a prefix range. */
+const KEY_UPPER_BOUND = '~';
+
+/** Builds a condition, answered from an index, that `columnName` starts with the search `key`. */
+export const buildPrefixSql = (columnName, key) =>
+  sql`${raw(columnName)} BETWEEN ${key} AND ${key + KEY_UPPER_BOUND}`;
+
+/** Selects the `sortOrder` of the products whose name contains the search `key`. */
+export const selectProductsByName = (key) => sql`SELECT sortOrder
+  FROM productBlocks CROSS JOIN products ON sortOrder BETWEEN firstSortOrder AND lastSortOrder
+  WHERE searchKeys GLOB '*' || ${key} || '*' AND instr(searchKey, ${key})`;
+
 /** Builds the `MATCH_RANKS` value of a row that has `searchKey` and `searchWords` columns. */
 export const buildRankSql = ({ key, words }) => sql`CASE
   WHEN searchKey = ${key} THEN ${inlineInteger(MATCH_RANKS.exact)}

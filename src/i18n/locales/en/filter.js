@@ -1,1 +1,24 @@
-export default {};
+export default {
+  filter_title: 'Advanced filter',
+  filter_apply: 'Apply',
+  filter_clear: 'Clear',
+  filter_field_types: 'Product type',
+  filter_field_crop: 'Crop or use',
+  filter_field_pest: 'Pest or target',
+  filter_field_ingredient: 'Active ingredient',
+  filter_field_company: 'Company',
+  filter_field_formulation: 'Formulation',
+  filter_field_group: 'Resistance group',
+  filter_field_tox_categories: 'Toxic category',
+  filter_field_scopes: 'Scope of use',
+  filter_tox_red: 'Red · Danger',
+  filter_tox_yellow: 'Yellow · Danger',
+  filter_tox_blue: 'Blue · Caution',
+  filter_tox_green: 'Green · Caution',
+  filter_tox_none: 'No category',
+  filter_use_table_only:
+    'A crop or pest matches only products with a dose table. Others may be registered for it.',
+  filter_zero_count: '0 products: remove a filter',
+  filter_no_products: 'No product matches every filter. Remove one.',
+  filter_limit: 'You can choose up to %{max}.',
+};

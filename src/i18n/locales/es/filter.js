@@ -1,1 +1,24 @@
-export default {};
+export default {
+  filter_title: 'Filtro avanzado',
+  filter_apply: 'Aplicar',
+  filter_clear: 'Limpiar',
+  filter_field_types: 'Tipo de producto',
+  filter_field_crop: 'Cultivo o uso',
+  filter_field_pest: 'Plaga u objetivo',
+  filter_field_ingredient: 'Ingrediente activo',
+  filter_field_company: 'Empresa',
+  filter_field_formulation: 'Formulación',
+  filter_field_group: 'Grupo de resistencia',
+  filter_field_tox_categories: 'Categoría toxicológica',
+  filter_field_scopes: 'Ámbito de uso',
+  filter_tox_red: 'Roja · Peligro',
+  filter_tox_yellow: 'Amarilla · Peligro',
+  filter_tox_blue: 'Azul · Precaución',
+  filter_tox_green: 'Verde · Precaución',
+  filter_tox_none: 'Sin categoría',
+  filter_use_table_only:
+    'Por cultivo o plaga solo aparecen productos con tabla de dosis. Puede haber otros registrados.',
+  filter_zero_count: '0 productos: quita algún filtro',
+  filter_no_products: 'Ningún producto cumple todos los filtros. Quita alguno.',
+  filter_limit: 'Puedes elegir hasta %{max}.',
+};

@@ -1,0 +1,48 @@
+import { View } from 'react-native';
+import AppText from '../../components/AppText.js';
+import Icon from '../../components/Icon.js';
+import Touchable from '../../components/Touchable.js';
+import { MAIN_PRODUCT_TYPES } from '../../domain/catalog/constants.js';
+import { useCatalogNavigation } from '../../hooks/search/useCatalogNavigation.js';
+import { useStyles } from '../../hooks/useTheme.js';
+import { useTranslation } from '../../hooks/useTranslation.js';
+import { TYPE_ICONS } from './typeIcons.js';
+
+/** The six product types, three to a row, or two when the text is large. */
+const TypeChips = () => {
+  const styles = useStyles(createStyles);
+  const { t } = useTranslation();
+  const { openEntity } = useCatalogNavigation();
+  return (
+    <View style={styles.grid}>
+      {MAIN_PRODUCT_TYPES.map((type) => (
+        <Touchable
+          key={type}
+          onPress={() => openEntity({ kind: 'type', id: type })}
+          style={styles.chip}
+          testID='TypeChip'
+        >
+          <Icon icon={TYPE_ICONS[type]} color='action' size={26} />
+          <AppText font='medium'>{t(`type_${type}`)}</AppText>
+        </Touchable>
+      ))}
+    </View>
+  );
+};
+
+const createStyles = (theme) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  chip: {
+    flexGrow: 1,
+    minWidth: '31%',
+    alignItems: 'center',
+    gap: 4,
+    paddingHorizontal: 4,
+    paddingTop: 12,
+    paddingBottom: 10,
+    borderRadius: theme.radius,
+    backgroundColor: theme.colors.card,
+  },
+});
+
+export default TypeChips;

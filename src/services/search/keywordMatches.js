@@ -1,0 +1,116 @@
+import sortBy from 'lodash-es/sortBy.js';
+import { join, raw, sqltag as sql } from 'sql-template-tag';
+import { buildPrefixSql, runQuery, selectProductsByName } from './searchSql.js';
+
+/** A shorter keyword starts so many names that it selects most of the catalog. */
+const MIN_ANCHOR_LENGTH = 3;
+
+/** For each kind of entity, the condition on `records` that a record has one of `entityIds`. */
+const RECORD_CONDITIONS = {
+  company: (entityIds) => sql`companyId IN ${entityIds} OR holderId IN ${entityIds}`,
+  ingredient: (entityIds) =>
+    sql`records.id IN (SELECT recordId FROM recordIngredients WHERE ingredientId IN ${entityIds})`,
+  crop: (entityIds) => sql`records.id IN (SELECT recordId FROM uses WHERE cropId IN ${entityIds})`,
+  pest: (entityIds) => sql`records.id IN (SELECT recordId FROM uses WHERE pestId IN ${entityIds})`,
+};
+
+const PRODUCT_KINDS = ['company', 'ingredient'];
+const USE_COLUMNS = { crop: raw('uses.cropId'), pest: raw('uses.pestId') };
+
+const joinAlternatives = (conditions) => {
+  const presentConditions = conditions.filter(Boolean);
+  return presentConditions.length > 0 ? sql`(${join(presentConditions, ' OR ')})` : null;
+};
+
+/**
+ * Adds `entityIds` to each keyword: by kind, a subquery of the entities with a word that starts with
+ * it. Kinds without a match are left out. A keyword that is a crop's whole name selects crops by
+ * that whole word, so that `papa` does not select papaya.
+ */
+const resolveKeywords = async (catalog, keywords) => {
+  const selects = keywords.map(
+    ({ stem }) => sql`SELECT DISTINCT ${stem} AS stem, kind,
+      EXISTS (SELECT 1 FROM searchTerms WHERE kind = 'crop' AND searchKey = ${stem}) AS isCropName
+    FROM termWords WHERE ${buildPrefixSql('word', stem)}`,
+  );
+  const rows = await runQuery(catalog, join(selects, ' UNION ALL '));
+
+  const selectEntityIds = ({ stem, kind, isCropName }) => {
+    const condition =
+      kind === 'crop' && isCropName ? sql`word = ${stem}` : buildPrefixSql('word', stem);
+    return [kind, sql`(SELECT entityId FROM termWords WHERE ${condition} AND kind = ${kind})`];
+  };
+  return keywords.map((keyword) => ({
+    ...keyword,
+    entityIds: Object.fromEntries(
+      rows.filter((row) => row.stem === keyword.stem).map(selectEntityIds),
+    ),
+  }));
+};
+
+const buildRecordConditions = ({ entityIds }, kinds) =>
+  kinds.map((kind) => entityIds[kind] && RECORD_CONDITIONS[kind](entityIds[kind]));
+
+const buildProductCondition = (keyword) =>
+  joinAlternatives([
+    sql`instr(searchWords, ${` ${keyword.stem}`})`,
+    ...buildRecordConditions(keyword, PRODUCT_KINDS),
+    keyword.type &&
+      sql`EXISTS (SELECT 1 FROM recordTypes WHERE recordId = records.id AND type = ${keyword.type})`,
+  ]);
+
+const buildUseCondition = ({ entityIds }, kind) =>
+  entityIds[kind] && sql`${USE_COLUMNS[kind]} IN ${entityIds[kind]}`;
+
+const buildKeywordCondition = (keyword) =>
+  joinAlternatives([
+    buildUseCondition(keyword, 'crop'),
+    buildUseCondition(keyword, 'pest'),
+    buildProductCondition(keyword),
+  ]);
+
+/** A keyword names a use's crop or pest only when the product itself does not account for it. */
+const buildNamedUseCondition = (keywords, kind) =>
+  joinAlternatives(
+    keywords
+      .filter(({ entityIds }) => entityIds[kind])
+      .map(
+        (keyword) =>
+          sql`${buildUseCondition(keyword, kind)} AND NOT ${buildProductCondition(keyword)}`,
+      ),
+  );
+
+const canBeAnchor = ({ stem, type }) => !type && stem.length >= MIN_ANCHOR_LENGTH;
+
+/** Selects the products that match the keyword that is likely to match the fewest. */
+const selectCandidates = (keywords) => {
+  const [anchor] = sortBy(keywords.filter(canBeAnchor), [
+    ({ entityIds }) => PRODUCT_KINDS.some((kind) => entityIds[kind]),
+    ({ stem }) => -stem.length,
+  ]);
+  const recordCondition = joinAlternatives(
+    buildRecordConditions(anchor, Object.keys(RECORD_CONDITIONS)),
+  );
+  if (!recordCondition) return selectProductsByName(anchor.stem);
+  return sql`${selectProductsByName(anchor.stem)} UNION ALL SELECT sortOrder FROM products
+    WHERE recordId IN (SELECT id FROM records WHERE ${recordCondition})`;
+};
+
+/**
+ * Builds the SQL that matches each keyword against any field of a product: name, company,
+ * ingredient, type, or the crop and pest of one use row.
+ * @returns {Promise<?{candidates: object, condition: object, namesCrop: ?object, namesPest: ?object}>}
+ *   `candidates` selects the `sortOrder` of a superset of the matches, which includes every name
+ *   that contains the query. The others are conditions on `products`, `records` and, unless
+ *   `namesCrop` and `namesPest` are null, `uses`. Null when no keyword is specific enough.
+ */
+export const buildKeywordMatch = async (catalog, parsedKeywords) => {
+  if (!parsedKeywords.some(canBeAnchor)) return null;
+  const keywords = await resolveKeywords(catalog, parsedKeywords);
+  return {
+    candidates: selectCandidates(keywords),
+    condition: join(keywords.map(buildKeywordCondition), ' AND '),
+    namesCrop: buildNamedUseCondition(keywords, 'crop'),
+    namesPest: buildNamedUseCondition(keywords, 'pest'),
+  };
+};

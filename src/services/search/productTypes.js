@@ -1,0 +1,12 @@
+import { join, sqltag as sql } from 'sql-template-tag';
+import { PRODUCT_TYPES } from '../../domain/catalog/constants.js';
+import { runQuery } from './searchSql.js';
+
+/** Returns `{kind: 'type', id, productCount}` for each of `types` that has products. */
+export const listProductTypes = (catalog, types = PRODUCT_TYPES) =>
+  runQuery(
+    catalog,
+    sql`SELECT 'type' AS kind, type AS id, sum(productCount) AS productCount
+    FROM recordTypes CROSS JOIN records ON records.id = recordId
+    WHERE type IN (${join(types)}) GROUP BY type`,
+  );
