@@ -3,6 +3,8 @@ import { RESISTANCE_SCHEMES } from '../../../src/domain/catalog/constants.js';
 import { parseGroupCode } from '../rules/resistanceGroups.js';
 import { createCellError, splitList } from '../sourceCells.js';
 
+/** The prefix stops a spreadsheet from turning 76-06-2 into a date. */
+const CAS_PREFIX = /^CAS\s*/i;
 const CAS_NUMBER = /^\d{2,7}-\d{2}-\d$/;
 
 const hasValidCheckDigit = (casNo) => {
@@ -10,11 +12,12 @@ const hasValidCheckDigit = (casNo) => {
   return sum(digits.map((digit, index) => digit * (index + 1))) % 10 === checkDigit;
 };
 
-/** Returns the CAS number of an ingredient row, or null. A spreadsheet turns 76-06-2 into a date. */
+/** Returns the CAS number of an ingredient row, or null. */
 export const readCasNo = (row) => {
   if (!row.cas) return null;
-  if (CAS_NUMBER.test(row.cas) && hasValidCheckDigit(row.cas)) return row.cas;
-  const reason = `"${row.cas}" is not a CAS number; if it became a date, import the column as text`;
+  const casNo = row.cas.replace(CAS_PREFIX, '');
+  if (CAS_NUMBER.test(casNo) && hasValidCheckDigit(casNo)) return casNo;
+  const reason = `"${row.cas}" is not a valid CAS number; write it like "CAS 76-06-2"`;
   throw createCellError(row, 'cas', reason);
 };
 

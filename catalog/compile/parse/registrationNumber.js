@@ -1,6 +1,6 @@
 import Big from 'big.js';
 
-const PESTICIDE_NUMBER = /^R[SA]CO-[^/]+$/;
+const PESTICIDE_NUMBER = /^R[SA]CO[- ][^/]+$/;
 const VETERINARY_NUMBER = /Q-\d/;
 const NUMERIC_SEGMENT = /^\d+(\.\d+)?$/;
 /** Ingredient, serial, formulation and concentration. */
@@ -13,6 +13,7 @@ const SCOPES_BY_SEGMENT = {
   DOM: 'urban',
   JAR: 'urban',
   IND: 'urban',
+  BIO: 'urban',
   PEC: 'livestock',
 };
 const NON_CLASS_SEGMENTS = ['MEZC', ...Object.keys(SCOPES_BY_SEGMENT)];
@@ -45,7 +46,7 @@ const parsePercentage = (segment) => {
  */
 export const parseRegistrationNo = (registrationNo) => {
   const text = registrationNo ?? '';
-  const segments = PESTICIDE_NUMBER.test(text) ? text.split('-').slice(1) : [];
+  const segments = PESTICIDE_NUMBER.test(text) ? text.split(/[- ]+/).slice(1) : [];
   const letterSegments = segments.filter((segment) => !/\d/.test(segment));
   const codeSegments = segments.filter((segment) => /\d/.test(segment));
 

@@ -3,17 +3,25 @@ import { parsePreHarvest, parseWithdrawal } from '../parse/intervals.js';
 
 const CROP_KINDS_BY_SCOPE = { agricultural: 'plant', urban: 'site', livestock: 'animal' };
 
+const READABLE_EXAMPLES = {
+  dose: '"0.5-1.5 L/ha", "1500 mL/200 L" or "1 mL/50 kg de peso"',
+  preharvest_days: '"7", "SL" or "90 para grano; 47 para forraje"',
+  withdrawal: '"Carne: 28 días. Leche: 72 horas"',
+};
+
+const reportTextOnly = (row, columnName, report) => {
+  const message = `"${row[columnName]}" is shown as text and never pre-filled`;
+  report.addWarning(
+    row,
+    columnName,
+    `${message}; if it allows, write it like ${READABLE_EXAMPLES[columnName]}`,
+  );
+};
+
 const readDose = (row, report) => {
   if (!row.dose) return {};
   const dose = parseDose(row.dose);
-  if (dose.doseBasis === 'other') {
-    report.addWarning(
-      row,
-      'dose',
-      `"${row.dose}" is shown as text and never pre-filled; a calculable dose reads like ` +
-        '"0.5-1.5 L/ha", "1500 mL/200 L" or "1 mL/50 kg de peso"',
-    );
-  }
+  if (dose.doseBasis === 'other') reportTextOnly(row, 'dose', report);
   return { doseText: row.dose, ...dose };
 };
 
@@ -21,12 +29,7 @@ const readPreHarvest = (row, report) => {
   if (!row.preharvest_days) return {};
   const intervals = parsePreHarvest(row.preharvest_days);
   if (intervals.preHarvestDays === null && intervals.grazingDays === null) {
-    report.addWarning(
-      row,
-      'preharvest_days',
-      `"${row.preharvest_days}" is shown as text and counts as unknown; an interval reads like ` +
-        '"7", "SL" or "90 para grano; 47 para forraje"',
-    );
+    reportTextOnly(row, 'preharvest_days', report);
   }
   return intervals;
 };
@@ -35,12 +38,7 @@ const readWithdrawal = (row, report) => {
   if (!row.withdrawal) return {};
   const intervals = parseWithdrawal(row.withdrawal);
   if (intervals.meatWithdrawalDays === null && intervals.milkWithdrawalDays === null) {
-    report.addWarning(
-      row,
-      'withdrawal',
-      `"${row.withdrawal}" is shown as text and counts as unknown; a withdrawal reads like ` +
-        '"Carne: 28 días. Leche: 72 horas"',
-    );
+    reportTextOnly(row, 'withdrawal', report);
   }
   return { withdrawalText: row.withdrawal, ...intervals };
 };

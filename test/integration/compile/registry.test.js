@@ -116,6 +116,15 @@ describe('a refreshed registry', () => {
     ]);
   });
 
+  test.each([
+    ['tox_category', '6', { toxCategory: 'none' }],
+    ['validity', '20', { validUntil: null }],
+  ])('keeps and reports a row whose %s is "%s"', (columnName, text, expected) => {
+    const { product, report } = compileRow({ [columnName]: text });
+    expect(product).toMatchObject(expected);
+    expect(report.warnings).toMatchObject([{ rowNumber: 2, columnName }]);
+  });
+
   test('keeps the expiry date of a registration in force', () => {
     expect(compileRow({ validity: '05/04/2029' }).product.validUntil).toBe('2029-04-05');
   });

@@ -177,7 +177,7 @@ describe('use rows', () => {
     ['pest_scientific', 'Spodoptera frujiperda', 'closest: "Spodoptera frugiperda"'],
     ['pest_common', 'Bicho ficticio', 'fill in pest_scientific'],
     ['dose', '1,500 mL/ha', 'never pre-filled'],
-    ['preharvest_days', '3 meses', 'counts as unknown'],
+    ['preharvest_days', '3 meses', '90 para grano'],
   ])('%s "%s" is kept, with a warning that names the cell', (columnName, text, hint) => {
     const { product, report } = compileUses({ [columnName]: text });
     expect(product.uses).toHaveLength(1);

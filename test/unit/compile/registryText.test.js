@@ -14,6 +14,7 @@ describe('parseRegistrationNo', () => {
     ['RSCO-MEZC-INAC-0103V-0182-X0061-36.0', { formulationCode: null }],
     ['RSCO-INAC-9999-301-009-000', { percentage: null }],
     ['RSCO-INAC-9999-301-009-480', { percentage: null }],
+    ['RSCO-URB MEZC-1101-301-009-020', { classCodes: ['INAC'], scopes: ['urban'] }],
     ['RSCO-0317/XI/98', { classCodes: [], formulationCode: null, percentage: null }],
     ['SAGARPA Q-0694-003', { scopes: ['livestock'], percentage: null }],
   ])('%s', (registrationNo, expected) => {
@@ -52,6 +53,7 @@ describe('parseRegistryUses', () => {
       'EN LOS CULTIVOS DE: MAÍZ Y SOYA TOLERANTES A GLIFOSATO.',
       ['maiz y soya tolerantes a glifosato'],
     ],
+    ['EN LOS CUTIVOS DE: TRIGO.', ['trigo']],
     ['PARA EL CONTROL DE CUCARACHAS.', []],
   ])('reads the crops of %s', (text, expectedNames) => {
     expect(parseRegistryUses(text).cropNames).toEqual(expectedNames);
@@ -66,10 +68,20 @@ describe('parseRegistryUses', () => {
 
   test.each([
     ['USO EXCLUSIVO EN PLANTAS FORMULADORAS DE PLAGUICIDAS AGRÍCOLAS', /technical-grade/],
+    ['PARA PALANTAS FORMUALDORAS', /technical-grade/],
     ['EXPORTACIÓN', /export/],
     ['EXCLUSIVAMENTE PARA EXPORTACIÓN. EN LOS CULTIVOS DE: SOYA.', /export/],
   ])('excludes %s', (text, expectedReason) => {
     expect(parseRegistryUses(text).exclusion).toMatch(expectedReason);
+  });
+
+  test.each([
+    ['INSECTICIDA DE USO DOMESTICO', ['urban']],
+    ['EXCLUSIVAMENTE EN JARDINERÍA', ['urban']],
+    ['CONTROL DE PULGAS EN PERROS Y GATOS', ['livestock']],
+    ['DE USO AGRÍCOLA. NO SE USE EN JARDINERÍA.', ['agricultural']],
+  ])('reads the scopes of %s', (text, expectedScopes) => {
+    expect(parseRegistryUses(text).scopes).toEqual(expectedScopes);
   });
 
   test('keeps a product for a crop that is grown for export', () => {
