@@ -11,7 +11,7 @@ import TextField from './TextField.js';
  * rendered under the dose. `onTreatedUnitChange` also fires when a dose unit forces the change.
  */
 const DoseFields = ({ form, onTreatedUnitChange, children }) => {
-  const { control, getValues, setValue, trigger } = form;
+  const { control, clearErrors, getFieldState, getValues, setValue, trigger } = form;
   const { t } = useTranslation();
   const [doseUnit, treatedUnit] = useWatch({ control, name: ['doseUnit', 'treatedUnit'] });
   const treatedUnitOptions = getTreatedUnits(doseUnit).map((unit) => ({
@@ -25,7 +25,7 @@ const DoseFields = ({ form, onTreatedUnitChange, children }) => {
     // An area is never reinterpreted as a number of animals, nor the reverse.
     if (unit === 'head' || treatedUnit === 'head') {
       setValue('treatedQuantity', '', { shouldDirty: true });
-      form.clearErrors('treatedQuantity');
+      clearErrors('treatedQuantity');
     }
     setValue('treatedUnit', unit, { shouldDirty: true });
     if (getValues('treatedQuantity') !== '') trigger('treatedQuantity');
@@ -36,6 +36,8 @@ const DoseFields = ({ form, onTreatedUnitChange, children }) => {
     setValue('doseUnit', unit, { shouldDirty: true });
     const treatedUnits = getTreatedUnits(unit);
     if (!treatedUnits.includes(treatedUnit)) handleTreatedUnitChange(treatedUnits[0]);
+    // The unit decides which fields are required, so an error on screen may no longer apply.
+    trigger(Object.keys(getValues()).filter((name) => getFieldState(name).invalid));
   };
 
   return (
@@ -91,8 +93,8 @@ const DoseFields = ({ form, onTreatedUnitChange, children }) => {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: 10 },
-  number: { flexGrow: 1, flexBasis: 130 },
-  unit: { flexGrow: 1, minWidth: 130 },
+  number: { flexGrow: 1, flexBasis: '40%' },
+  unit: { minWidth: '48.5%' },
 });
 
 export default DoseFields;

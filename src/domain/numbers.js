@@ -6,7 +6,8 @@ const POINT_DECIMAL = /^(\d+\.?\d*|\.\d+)$/;
 const COMMA_DECIMAL = /^(\d+,\d*|,\d+)$/;
 /** One comma and three digits, such as 1,500: a thousands separator or a decimal comma. */
 const AMBIGUOUS_COMMA = /^[1-9]\d{0,2},\d{3}$/;
-const GROUPED_THOUSANDS = /^[1-9]\d{0,2}([,\s]\d{3})+(\.\d*)?$/;
+/** Groups share one separator: in 1 500,250 the comma would be a decimal comma. */
+const GROUPED_THOUSANDS = /^[1-9]\d{0,2}([,\s])\d{3}(\1\d{3})*(\.\d*)?$/;
 
 const toPlainDecimal = (text) => new Big(text).toFixed();
 

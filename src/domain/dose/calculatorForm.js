@@ -47,7 +47,10 @@ export const applyLabelUse = (values, use) => {
   const prefill = getLabelPrefill(use);
   if (!prefill) return { ...values, dose: '' };
   const isSameKind = (prefill.treatedUnit === 'head') === (values.treatedUnit === 'head');
-  if (isSameKind) return { ...values, dose: prefill.dose, doseUnit: prefill.doseUnit };
+  const hasTypedQuantity = values.treatedQuantity !== '' || values.sprayVolume !== '';
+  if (isSameKind && hasTypedQuantity) {
+    return { ...values, ...prefill, treatedUnit: values.treatedUnit };
+  }
   return { ...values, ...prefill, treatedQuantity: '', sprayVolume: '' };
 };
 

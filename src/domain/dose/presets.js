@@ -12,6 +12,8 @@ export const presetFormSchema = z.object({
   name: createTextSchema({ maxLength: MAX_PRESET_NAME_LENGTH, isRequired: true }),
 });
 
+const decimalText = z.string().regex(/^\d+(\.\d+)?$/);
+
 const isCalculable = (preset) =>
   areUnitsCompatible(preset.doseUnit, preset.treatedUnit) &&
   parseCalculatorForm(toPresetFormValues(preset)) !== null;
@@ -24,13 +26,13 @@ export const presetRowSchema = z
     productId: z.string().nullable(),
     useId: z.string().nullable(),
     tradeName: z.string().nullable(),
-    dose: z.string(),
+    dose: decimalText,
     doseUnit: doseUnitSchema,
-    treatedQuantity: z.string(),
+    treatedQuantity: decimalText,
     treatedUnit: treatedUnitSchema,
-    liveWeightKg: z.string().nullable(),
-    tankL: z.string().nullable(),
-    sprayVolume: z.string().nullable(),
+    liveWeightKg: decimalText.nullable(),
+    tankL: decimalText.nullable(),
+    sprayVolume: decimalText.nullable(),
     createdAt: z.iso.datetime(),
     updatedAt: z.iso.datetime(),
   })

@@ -3,16 +3,26 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
 import Icon from '../../components/Icon.js';
-import { formatAmount } from '../../domain/dose/amounts.js';
+import { formatAmount, formatLitres } from '../../domain/dose/amounts.js';
 import { checkDoseRange } from '../../domain/dose/labelDose.js';
-import { calculateExactTotal } from '../../domain/dose/total.js';
+import { calculateMix } from '../../domain/dose/mix.js';
+import { formatNumber } from '../../domain/numbers.js';
 import { useCalculatorInputs } from '../../hooks/calculator/useCalculatorInputs.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 
-/** The total, its range warning and the main action, pinned above the keyboard. */
+const describeLoads = ({ count, product, waterL }, t) =>
+  t('calculator_load_summary', {
+    count: Number(count),
+    countText: formatNumber(count),
+    product: formatAmount(product),
+    water: formatLitres(waterL),
+  });
+
+/** The total, the loads, the range warning and the main action, pinned above the keyboard. */
 const CalculatorFooter = ({ control, use, onSave }) => {
   const { t } = useTranslation();
   const { inputs, application } = useCalculatorInputs(control);
+  const mix = inputs && calculateMix(inputs);
   const rangeCheck = inputs && checkDoseRange(use, application);
 
   return (
@@ -25,12 +35,17 @@ const CalculatorFooter = ({ control, use, onSave }) => {
           </AppText>
         </View>
       )}
+      {mix?.loads && (
+        <AppText font='medium' style={styles.loads}>
+          {describeLoads(mix.loads.equal, t)}
+        </AppText>
+      )}
       <View accessible aria-live='polite' style={styles.total}>
         <AppText variant='label' color='muted'>
           {t('calculator_total')}
         </AppText>
-        <AppText variant='display' color={inputs ? 'text' : 'muted'} testID='CalculatorTotal'>
-          {inputs ? formatAmount(calculateExactTotal(application)) : '—'}
+        <AppText variant='display' color={mix ? 'text' : 'muted'} testID='CalculatorTotal'>
+          {mix ? formatAmount(mix.total) : '—'}
         </AppText>
       </View>
       <Button
@@ -53,6 +68,7 @@ const styles = StyleSheet.create({
   },
   warning: { width: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
   warningText: { flex: 1 },
+  loads: { width: '100%' },
   total: { minWidth: '36%', maxWidth: '100%' },
   button: { flexGrow: 1, flexBasis: 130 },
 });

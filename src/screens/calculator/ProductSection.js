@@ -17,11 +17,6 @@ const ProductSection = ({ calculator }) => {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const isWithdrawn = Boolean(selection.productId) && product === null;
 
-  const handleSelect = (summary) => {
-    setIsPickerOpen(false);
-    selectProduct(summary);
-  };
-
   return (
     <>
       <SelectField
@@ -37,7 +32,7 @@ const ProductSection = ({ calculator }) => {
       <ProductPickerSheet
         isOpen={isPickerOpen}
         title={t('calculator_product')}
-        onSelect={handleSelect}
+        onSelect={selectProduct}
         onClose={() => setIsPickerOpen(false)}
       />
       {product?.hasUseTable && <UseField uses={product.uses} use={use} onSelect={selectUse} />}

@@ -11,8 +11,8 @@ import { formatDoseUnit, getDoseBasis } from '../../domain/dose/units.js';
 import { useFormField } from '../../hooks/useFormField.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 
-/** Knapsacks, a drum and tractor sprayers. */
-const COMMON_TANK_SIZES_L = ['15', '20', '200', '600', '2000'];
+/** Two knapsacks, a drum and a tractor sprayer. */
+const COMMON_TANK_SIZES_L = ['15', '20', '200', '2000'];
 
 /** The choice of applying with water, and then the spray volume and the tank. */
 const WaterFields = ({ control }) => {
@@ -39,6 +39,15 @@ const WaterFields = ({ control }) => {
           <View style={styles.row}>
             <TextField
               control={control}
+              name='tankL'
+              label={t('calculator_tank')}
+              suffix='L'
+              inputMode='decimal'
+              style={styles.field}
+              testID='TankInput'
+            />
+            <TextField
+              control={control}
               name='sprayVolume'
               label={t('calculator_spray_volume')}
               suffix={formatDoseUnit(SPRAY_UNITS[treatedUnit], t)}
@@ -46,15 +55,6 @@ const WaterFields = ({ control }) => {
               inputMode='decimal'
               style={styles.field}
               testID='SprayInput'
-            />
-            <TextField
-              control={control}
-              name='tankL'
-              label={t('calculator_tank')}
-              suffix='L'
-              inputMode='decimal'
-              style={styles.field}
-              testID='TankInput'
             />
           </View>
           <TankSizeChips control={control} />
