@@ -1,0 +1,129 @@
+import { formatExactAmount } from '../dose/amounts.js';
+import { formatDose, formatTreatedQuantity } from '../dose/units.js';
+import { formatInterval } from '../logbook/formatInterval.js';
+import { isNumericInterval, listIntervalFields } from '../logbook/intervals.js';
+import { getSiteStatus } from '../logbook/siteStatus.js';
+import { formatNumber } from '../numbers.js';
+import { formatToxicity, getIntervalLabelText, joinPresent } from './entryText.js';
+
+/**
+ * @typedef {object} ReportColumn
+ * @property {string} headerKey - The translation key of the header.
+ * @property {number} widthPercent - The share of the table's width.
+ * @property {boolean} [isEmphasized] - Whether the cell's first line is bold.
+ * @property {Function} getLines - Given a row and the translator, returns the cell's lines of plain
+ *   text. Empty lines are omitted.
+ */
+
+/** A time before any entry, at which every interval still has its end ahead. */
+const EPOCH = new Date(0);
+
+const addLabel = (label, value) => value && `${label}: ${value}`;
+
+const listIntervalLines = (entry, { t, formatDateTime }) => {
+  const { restrictions } = getSiteStatus({ datedEntries: [entry], undatedEntries: [entry] }, EPOCH);
+  const lines = listIntervalFields(entry).map((field) => {
+    const { endsAt, hasUnknown } = restrictions.find((item) => item.field === field) ?? {};
+    const endKey = hasUnknown ? 'report_until_at_least' : 'report_until';
+    const endText = isNumericInterval(entry[field]) && `${t(endKey)} ${formatDateTime(endsAt)}`;
+    const text = joinPresent([formatInterval(t, field, entry[field]), endText], ', ');
+    return addLabel(t(`logbook_status_${field}`), text);
+  });
+  return [...lines, addLabel(t('report_label_text'), getIntervalLabelText(entry))];
+};
+
+/** The `ReportColumn` list of a site's entries. */
+export const ENTRY_COLUMNS = [
+  {
+    headerKey: 'logbook_date',
+    widthPercent: 8.5,
+    isEmphasized: true,
+    getLines: (entry, { t, formatDate }) => [
+      formatDate(entry.date),
+      addLabel(t('report_end_time'), entry.endTime),
+    ],
+  },
+  {
+    headerKey: 'report_crop_and_pest',
+    widthPercent: 12,
+    getLines: (entry, { t }) => [
+      entry.cropText,
+      addLabel(t('logbook_field_variety'), entry.variety),
+      entry.pestText,
+    ],
+  },
+  {
+    headerKey: 'logbook_product',
+    widthPercent: 24,
+    isEmphasized: true,
+    getLines: (entry, { t }) => [
+      entry.tradeName,
+      !entry.productId && t('logbook_not_in_catalog'),
+      entry.registrationNo,
+      joinPresent([entry.ingredients, entry.resistanceGroups]),
+      joinPresent([
+        addLabel(t('report_category'), entry.toxPublished),
+        formatToxicity(entry.toxCategory, t),
+      ]),
+      addLabel(t('report_lot'), entry.lotNumber),
+    ],
+  },
+  {
+    headerKey: 'report_dose_and_quantity',
+    widthPercent: 9,
+    getLines: (entry, { t }) => [
+      formatDose(entry, t),
+      formatTreatedQuantity(entry, t),
+      entry.liveWeightKg && t('report_live_weight', { weight: formatNumber(entry.liveWeightKg) }),
+    ],
+  },
+  {
+    headerKey: 'logbook_total',
+    widthPercent: 9,
+    isEmphasized: true,
+    getLines: (entry, { t }) => [
+      formatExactAmount({ value: entry.totalProduct, unit: entry.totalUnit }),
+      entry.waterL && t('report_water', { litres: formatNumber(entry.waterL) }),
+    ],
+  },
+  { headerKey: 'report_intervals', widthPercent: 23.5, getLines: listIntervalLines },
+  {
+    headerKey: 'report_staff',
+    widthPercent: 14,
+    getLines: (entry, { t }) => [
+      addLabel(t('report_applicator'), entry.applicator),
+      addLabel(t('logbook_field_authorizedBy'), entry.authorizedBy),
+    ],
+  },
+];
+
+/** Returns the free text that is printed under an entry's cells, across the table. */
+export const formatEntryNote = (entry, t) => {
+  const conditions = ['method', 'equipment', 'weather'].map((field) =>
+    addLabel(t(`logbook_field_${field}`), entry[field]),
+  );
+  return joinPresent([joinPresent(conditions), addLabel(t('logbook_notes'), entry.notes)], '\n');
+};
+
+/** The `ReportColumn` list of the result of `calculateProductTotals`. */
+export const TOTAL_COLUMNS = [
+  {
+    headerKey: 'logbook_product',
+    widthPercent: 25,
+    isEmphasized: true,
+    getLines: (row) => [row.name],
+  },
+  { headerKey: 'logbook_registration', widthPercent: 27, getLines: (row) => [row.registrationNo] },
+  { headerKey: 'logbook_ingredients', widthPercent: 28, getLines: (row) => [row.ingredients] },
+  {
+    headerKey: 'report_entry_count',
+    widthPercent: 9,
+    getLines: (row) => [formatNumber(row.entryCount)],
+  },
+  {
+    headerKey: 'logbook_total',
+    widthPercent: 11,
+    isEmphasized: true,
+    getLines: (row) => [formatExactAmount(row.total)],
+  },
+];

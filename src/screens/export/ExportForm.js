@@ -1,0 +1,151 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import Eye from 'lucide-react-native/icons/eye';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import FileText from 'lucide-react-native/icons/file-text';
+import Share2 from 'lucide-react-native/icons/share-2';
+import AppText from '../../components/AppText.js';
+import Button from '../../components/Button.js';
+import ClientPickerSheet from '../../components/ClientPickerSheet.js';
+import Notice from '../../components/Notice.js';
+import OptionRow from '../../components/OptionRow.js';
+import Screen from '../../components/Screen.js';
+import ScreenHeader from '../../components/ScreenHeader.js';
+import ScrollBody from '../../components/ScrollBody.js';
+import SectionStrip from '../../components/SectionStrip.js';
+import SelectField from '../../components/SelectField.js';
+import { getShortcutRanges } from '../../domain/export/dateRanges.js';
+import { findExportProblem, MAX_PDF_ENTRY_COUNT } from '../../domain/export/exportFile.js';
+import { formatNumber } from '../../domain/numbers.js';
+import {
+  useCreateExportFile,
+  useExportSummary,
+  useShareFile,
+} from '../../hooks/export/useExport.js';
+import { useAppContext } from '../../hooks/useAppContext.js';
+import { useStyles } from '../../hooks/useTheme.js';
+import { useTranslation } from '../../hooks/useTranslation.js';
+import DateRangeFields from './DateRangeFields.js';
+
+const FORMAT_ICONS = { pdf: FileText, csv: FileSpreadsheet };
+
+/** The choice of client, date range and format. A CSV is shared at once; a PDF is previewed. */
+const ExportForm = ({ clients, initialClientId }) => {
+  const navigation = useNavigation();
+  const styles = useStyles(createStyles);
+  const { clock } = useAppContext();
+  const { t } = useTranslation();
+  const shortcutRanges = getShortcutRanges(clock.now());
+  const [selectedClientId, setSelectedClientId] = useState(initialClientId);
+  const [range, setRange] = useState(shortcutRanges.thisMonth);
+  const [format, setFormat] = useState('pdf');
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  const client =
+    clients.length === 1 ? clients[0] : clients.find(({ id }) => id === selectedClientId);
+  const filter = { clientId: client?.id, ...range };
+  const { data: summary } = useExportSummary(filter);
+  const fileMutation = useCreateExportFile();
+  const shareMutation = useShareFile();
+  const problem = findExportProblem({ ...range, format, entryCount: summary?.entryCount });
+
+  const openFile = (file) => {
+    if (format === 'pdf') navigation.navigate('ReportPreview', { file });
+    else shareMutation.mutate(file);
+  };
+
+  const handleExport = () => {
+    if (!client) {
+      setIsPickerOpen(true);
+      return;
+    }
+    shareMutation.reset();
+    fileMutation.mutate({ ...filter, format }, { onSuccess: openFile });
+  };
+
+  const footer = (
+    <>
+      {fileMutation.isError && (
+        <Notice kind='error' role='alert' message={t('export_error_write')} />
+      )}
+      {shareMutation.isError && (
+        <Notice kind='error' role='alert' message={t('export_error_share')} />
+      )}
+      <View aria-live='polite' testID='ExportSummary'>
+        {problem && (
+          <Notice
+            kind='warning'
+            title={t(`export_${problem}_title`, { max: formatNumber(MAX_PDF_ENTRY_COUNT) })}
+            message={t(`export_${problem}_message`)}
+          />
+        )}
+        {!problem && summary && (
+          <AppText variant='row' style={styles.count}>
+            {t('export_entry_count', { count: summary.entryCount })}
+          </AppText>
+        )}
+      </View>
+      <Button
+        label={t(`export_action_${format}`)}
+        icon={format === 'pdf' ? Eye : Share2}
+        isBusy={fileMutation.isPending}
+        disabled={Boolean(problem)}
+        onPress={handleExport}
+        testID='CreateExportButton'
+      />
+    </>
+  );
+
+  return (
+    <Screen footer={footer} testID='ExportScreen'>
+      <ScreenHeader title={t('export_title')} />
+      <ScrollBody>
+        <SelectField
+          label={t('logbook_client')}
+          placeholder={t('logbook_client_choose')}
+          valueText={client?.name}
+          isRequired
+          onPress={() => setIsPickerOpen(true)}
+          testID='ExportClientField'
+        />
+        <DateRangeFields
+          range={range}
+          shortcutRanges={{
+            ...shortcutRanges,
+            ...(summary?.fullRange && { all: summary.fullRange }),
+          }}
+          onChange={setRange}
+        />
+        <View style={styles.formats}>
+          <SectionStrip title={t('export_format')} />
+          <View role='radiogroup' aria-label={t('export_format')}>
+            {Object.entries(FORMAT_ICONS).map(([value, icon]) => (
+              <OptionRow
+                key={value}
+                icon={icon}
+                title={t(`export_format_${value}`)}
+                subtitle={t(`export_format_${value}_hint`)}
+                isSelected={value === format}
+                onPress={() => setFormat(value)}
+              />
+            ))}
+          </View>
+        </View>
+      </ScrollBody>
+      <ClientPickerSheet
+        isOpen={isPickerOpen}
+        selectedId={client?.id}
+        onSelect={({ id }) => setSelectedClientId(id)}
+        onClose={() => setIsPickerOpen(false)}
+      />
+    </Screen>
+  );
+};
+
+const createStyles = (theme) => ({
+  formats: { marginHorizontal: -theme.gutter, marginTop: 4 },
+  count: { textAlign: 'center' },
+});
+
+export default ExportForm;

@@ -1,0 +1,45 @@
+import { buildCsvHeader, buildCsvRecords } from '../../domain/export/csv.js';
+import {
+  buildExportFileName,
+  findExportProblem,
+  MIME_TYPES,
+} from '../../domain/export/exportFile.js';
+import { buildReportHtml } from '../../domain/export/report.js';
+import { getClient } from '../logbook/clients.js';
+import { getExportSummary, readEntryBatches } from './exportEntries.js';
+
+const writeCsv = async ({ userDb, files }, { filter, fileName }, { t }) => {
+  const path = files.getCachePath(fileName);
+  await files.writeText(path, buildCsvHeader(t));
+  await readEntryBatches(userDb, filter, (entries) =>
+    files.appendText(path, buildCsvRecords(entries, t)),
+  );
+  return path;
+};
+
+const writePdf = async ({ userDb, pdf, clock }, { filter, fileName, clientName }, translator) => {
+  const entries = [];
+  await readEntryBatches(userDb, filter, (batch) => entries.push(...batch));
+  const report = { ...filter, clientName, entries, createdAt: clock.now() };
+  return pdf.createPdf({ html: buildReportHtml(report, translator), fileName });
+};
+
+const WRITERS = { csv: writeCsv, pdf: writePdf };
+
+/**
+ * Writes a client's entries to a file in the cache directory.
+ * @param {object} context - The app context.
+ * @param {object} request - An `ExportFilter` with a `format`, `csv` or `pdf`.
+ * @param {object} translator - The result of `createTranslator`.
+ * @returns {Promise<{path: string, mimeType: string, title: string}>} The argument of `shareFile`.
+ */
+export const createExportFile = async (context, { format, ...filter }, translator) => {
+  const { entryCount } = await getExportSummary(context.userDb, filter);
+  const problem = findExportProblem({ ...filter, format, entryCount });
+  if (problem) throw new RangeError(`Export refused: ${problem} (entryCount ${entryCount})`);
+
+  const { name: clientName } = await getClient(context.userDb, filter.clientId);
+  const fileName = buildExportFileName({ ...filter, clientName, format }, translator.t);
+  const path = await WRITERS[format](context, { filter, fileName, clientName }, translator);
+  return { path, mimeType: MIME_TYPES[format], title: fileName };
+};

@@ -1,0 +1,59 @@
+import chunk from 'lodash-es/chunk.js';
+import { buildPlaceholders, MAX_SQL_VARIABLES } from '../database/sql.js';
+
+/**
+ * @typedef {object} ExportFilter - Dates are local `YYYY-MM-DD` days, and both are included.
+ * @property {string} clientId
+ * @property {string} startDate
+ * @property {string} endDate
+ */
+
+const ENTRY_COLUMNS_SQL = `date, endTime, siteId, treatmentKind, cropText, variety, pestText,
+  productId, tradeName, registrationNo, ingredients, resistanceGroups, toxCategory, toxPublished,
+  lotNumber, dose, doseUnit, treatedQuantity, treatedUnit, liveWeightKg, totalProduct, totalUnit,
+  waterL, reentryHours, preHarvestDays, preHarvestText, grazingDays, meatWithdrawalDays,
+  milkWithdrawalDays, withdrawalText, method, equipment, weather, applicator, authorizedBy,
+  logEntries.notes AS notes`;
+const FILTER_SQL = 'FROM logEntries WHERE clientId = ? AND date BETWEEN ? AND ?';
+/** An entry without `endTime` counts from the end of its day. */
+const ORDER_SQL =
+  "ORDER BY date, coalesce(endTime, '24:00'), logEntries.createdAt, logEntries.rowid";
+
+const toFilterParams = ({ clientId, startDate, endDate }) => [clientId, startDate, endDate];
+
+/**
+ * Returns the `entryCount` of an `ExportFilter`, and `fullRange`: the `{startDate, endDate}` that
+ * covers all of the client's entries, or null when there are none.
+ */
+export const getExportSummary = async (userDb, filter) => {
+  const { entryCount, startDate, endDate } = await userDb.queryOne(
+    `SELECT (SELECT count(*) ${FILTER_SQL}) AS entryCount,
+      (SELECT min(date) FROM logEntries WHERE clientId = ?) AS startDate,
+      (SELECT max(date) FROM logEntries WHERE clientId = ?) AS endDate`,
+    [...toFilterParams(filter), filter.clientId, filter.clientId],
+  );
+  return { entryCount, fullRange: startDate ? { startDate, endDate } : null };
+};
+
+/**
+ * Reads the entries of an `ExportFilter` in chronological order, with `clientName` and `siteName`,
+ * and awaits `onBatch(entries)` for each batch. One transaction keeps the batches consistent.
+ */
+export const readEntryBatches = (userDb, filter, onBatch) =>
+  userDb.transaction(async (transaction) => {
+    const rows = await transaction.query(
+      `SELECT rowid AS rowId ${FILTER_SQL} ${ORDER_SQL}`,
+      toFilterParams(filter),
+    );
+    for (const batchRows of chunk(rows, MAX_SQL_VARIABLES)) {
+      const entries = await transaction.query(
+        `SELECT ${ENTRY_COLUMNS_SQL}, clients.name AS clientName, sites.name AS siteName
+          FROM logEntries
+          CROSS JOIN clients ON clients.id = logEntries.clientId
+          LEFT JOIN sites ON sites.id = logEntries.siteId
+          WHERE logEntries.rowid IN (${buildPlaceholders(batchRows.length)}) ${ORDER_SQL}`,
+        batchRows.map(({ rowId }) => rowId),
+      );
+      await onBatch(entries);
+    }
+  });
