@@ -7,6 +7,10 @@ const TABLE_NAME = 'catalog_releases';
 /** The largest value of PostgreSQL's `integer` type. */
 export const MAX_VERSION = 2 ** 31 - 1;
 
+/** Requests share queries, so one query on a dead connection must not block them indefinitely. */
+const RELEASE_QUERY_TIMEOUT_MS = 10_000;
+const PAYLOAD_QUERY_TIMEOUT_MS = 60_000;
+
 const gzip = promisify(zlib.gzip);
 
 /**
@@ -36,7 +40,7 @@ export const storeRelease = async (knex, payloadText) => {
 
 /** Returns `{version, publishedAt, schemaVersion, productCount}` of the newest release, if any. */
 export const findLatestRelease = async (knex) =>
-  knex(TABLE_NAME).orderBy('version', 'desc').first({
+  knex(TABLE_NAME).timeout(RELEASE_QUERY_TIMEOUT_MS).orderBy('version', 'desc').first({
     version: 'version',
     publishedAt: 'published_at',
     schemaVersion: 'schema_version',
@@ -45,10 +49,8 @@ export const findLatestRelease = async (knex) =>
 
 /** Returns `{gzipBytes, byteCount, sha256}` of the payload of `version`, if it is stored. */
 export const findPayload = async (knex, version) =>
-  knex(TABLE_NAME)
-    .where({ version })
-    .first({
-      gzipBytes: 'payload_gzip',
-      byteCount: 'payload_byte_count',
-      sha256: 'payload_sha256',
-    });
+  knex(TABLE_NAME).timeout(PAYLOAD_QUERY_TIMEOUT_MS).where({ version }).first({
+    gzipBytes: 'payload_gzip',
+    byteCount: 'payload_byte_count',
+    sha256: 'payload_sha256',
+  });
