@@ -1,5 +1,4 @@
 import Big from 'big.js';
-import memoize from 'lodash-es/memoize.js';
 import uniq from 'lodash-es/uniq.js';
 import { parseDecimal } from '../../src/domain/numbers.js';
 import { toSearchKey } from '../../src/domain/text.js';
@@ -36,12 +35,12 @@ const inferDateOrders = (columnTexts) => {
 
 const createDateParser = (_column, columnTexts) => {
   const orders = inferDateOrders(columnTexts);
-  return memoize((text) => {
+  return (text) => {
     const readings = uniq(orders.map((order) => parseDate(text, order)).filter(Boolean));
     if (readings.length === 1) return { value: readings[0] };
     const problem = readings.length === 0 ? 'is not a date' : `can mean ${readings.join(' or ')}`;
     return { reason: `${problem}; format the column as YYYY-MM-DD` };
-  });
+  };
 };
 
 const PARSER_FACTORIES = {

@@ -1,4 +1,5 @@
 import mapValues from 'lodash-es/mapValues.js';
+import memoize from 'lodash-es/memoize.js';
 import truncate from 'lodash-es/truncate.js';
 import { createCellParser } from './cellParsers.js';
 import { findCorruption, normalizeCellText } from './cellText.js';
@@ -11,16 +12,21 @@ const MAX_QUOTED_LENGTH = 80;
 const quoteCell = (text) => JSON.stringify(truncate(text, { length: MAX_QUOTED_LENGTH }));
 
 const readColumn = ({ fileName, isLossyEncoding, columnIndexes, rows }, column, columnName) => {
-  const texts = rows.map(({ cells }) => normalizeCellText(cells[columnIndexes[columnName]] ?? ''));
+  // Memoized because most cells repeat: a product's use rows share their name, dose and method.
+  const normalizeText = memoize(normalizeCellText);
+  const texts = rows.map(({ cells }) => normalizeText(cells[columnIndexes[columnName]] ?? ''));
   const parseCell = createCellParser(column, texts);
+  const readCell = memoize((text) => {
+    const corruption = findCorruption(text, { type: column.type, isLossyEncoding });
+    return corruption ? { reason: corruption } : parseCell(text);
+  });
   const createError = (rowIndex, reason) =>
     new SourceError({ fileName, rowNumber: rows[rowIndex].rowNumber, columnName, reason });
 
   return texts.map((text, rowIndex) => {
     if (text === '' && column.isRequired) throw createError(rowIndex, 'a value is required');
     if (text === '') return null;
-    const corruption = findCorruption(text, { type: column.type, isLossyEncoding });
-    const { value, reason } = corruption ? { reason: corruption } : parseCell(text);
+    const { value, reason } = readCell(text);
     if (reason) throw createError(rowIndex, `${quoteCell(text)} ${reason}`);
     return value;
   });
