@@ -1,19 +1,14 @@
 import fs from 'node:fs';
 import { gunzipSync } from 'node:zlib';
-import mapValues from 'lodash-es/mapValues.js';
-import zipObject from 'lodash-es/zipObject.js';
 import { findLatestRelease, findPayload } from '../../server/releaseStore.js';
-import { CATALOG_SCHEMA_VERSION, CATALOG_TABLES } from '../../src/domain/catalog/tables.js';
+import { toRowObjects } from '../../src/domain/catalog/payload.js';
+import { CATALOG_SCHEMA_VERSION } from '../../src/domain/catalog/tables.js';
 import { computeContentHash } from '../release.js';
 
 /** Returns the payload's tables as row objects, or null when it has another schema version. */
 const parseTables = (payloadBytes) => {
   const { schemaVersion, tables } = JSON.parse(payloadBytes);
-  if (schemaVersion !== CATALOG_SCHEMA_VERSION) return null;
-  return mapValues(CATALOG_TABLES, ({ columns }, tableName) => {
-    const columnNames = Object.keys(columns);
-    return tables[tableName].map((row) => zipObject(columnNames, row));
-  });
+  return schemaVersion === CATALOG_SCHEMA_VERSION ? toRowObjects(tables) : null;
 };
 
 const findStoredBaseline = async (knex) => {

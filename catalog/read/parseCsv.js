@@ -52,7 +52,7 @@ const assertCellCounts = (rows, header, fileName) => {
   );
   if (!row) return;
   const reason =
-    `the row has ${row.cells.length} cells and the header has ${namedCellCount}; give every ` +
+    `the header has ${namedCellCount} cells and this row has ${row.cells.length}; give every ` +
     `column a cell, and put quotes around text that contains ${JSON.stringify(header.delimiter)}`;
   throw new SourceError({ fileName, rowNumber: row.rowNumber, reason });
 };

@@ -2,42 +2,33 @@ import { spawnSync } from 'node:child_process';
 import fs from 'node:fs';
 import path from 'node:path';
 import times from 'lodash-es/times.js';
-import Papa from 'papaparse';
 import { compileCatalog } from '../../../catalog/compile/compileCatalog.js';
-import { SOURCE_TABLES } from '../../../catalog/compile/readSources.js';
 import { publishCatalog } from '../../../catalog/publish/publishCatalog.js';
 import { computeContentHash, readRelease, writeRelease } from '../../../catalog/release.js';
 import { storeRelease } from '../../../server/releaseStore.js';
 import { serializePayload, toRowArrays } from '../../../src/domain/catalog/payload.js';
-import { createTempDirectory, removeDirectory } from '../../support/paths.js';
+import {
+  createFictitiousSources,
+  createRegistryRow,
+  createSheetRow,
+  createUseRow,
+  writeSourceTable,
+} from '../../support/fictitiousSources.js';
+import { removeDirectory } from '../../support/paths.js';
 import { createTestDatabase, startTestServer } from '../../support/testServer.js';
 
 const BUNDLED_VERSION = 7;
 const PUBLISHED_AT = '2027-01-01T00:00:00Z';
-const REGISTRATION_NO = 'RSCO-INAC-9999-X0000-009-010';
 
-const REGISTRY_ROWS = times(40, (index) => ({
-  registration_no: `RSCO-INAC-9999-X${String(index).padStart(4, '0')}-009-010`,
-  tox_category: '4',
-  company: 'Empresa Ficticia',
-  trade_names: `Ficticio ${index}`,
-  listed_on: '2026-11-18',
-}));
-const PRODUCT = { trade_name: 'Ficticio 0', registration_no: REGISTRATION_NO };
-const SHEET = {
-  ...PRODUCT,
-  company: 'Empresa Ficticia',
-  type: 'insecticide',
-  use_scope: 'agricultural',
-  reentry_hours: '12',
-};
-const USE = {
-  ...PRODUCT,
-  crop: 'Cultivo ficticio',
-  pest_common: 'Plaga ficticia',
-  dose: '1-2 L/ha',
-  preharvest_days: '7',
-};
+const REGISTRY_ROWS = times(40, (index) =>
+  createRegistryRow({
+    registration_no: `RSCO-HEDE-9999-X${9000 + index}-375-41.0`,
+    trade_names: `Ficticio ${index}`,
+  }),
+);
+const PRODUCT = { trade_name: 'Ficticio 0', registration_no: REGISTRY_ROWS[0].registration_no };
+const SHEET = createSheetRow({ ...PRODUCT, reentry_hours: '12' });
+const USE = createUseRow({ ...PRODUCT, pest_common: 'Plaga ficticia', preharvest_days: '7' });
 const CORRECTED_DOSE = { uses: [{ ...USE, dose: '1-1.5 L/ha' }] };
 
 let sourcesDirectory;
@@ -47,9 +38,8 @@ let output;
 
 const writeSources = (changedTables = {}) => {
   const tables = { registry: REGISTRY_ROWS, sheets: [SHEET], uses: [USE], ...changedTables };
-  for (const [tableName, { fileName, columns }] of Object.entries(SOURCE_TABLES)) {
-    const text = Papa.unparse({ fields: Object.keys(columns), data: tables[tableName] ?? [] });
-    fs.writeFileSync(path.join(sourcesDirectory, fileName), text);
+  for (const [tableName, rows] of Object.entries(tables)) {
+    writeSourceTable(sourcesDirectory, tableName, rows);
   }
 };
 
@@ -77,7 +67,7 @@ const listStoredVersions = () =>
   server.knex('catalog_releases').orderBy('version').pluck('version');
 
 beforeEach(async () => {
-  sourcesDirectory = createTempDirectory();
+  sourcesDirectory = createFictitiousSources();
   builtPayloadPath = path.join(sourcesDirectory, 'catalog.json');
   server = await startTestServer();
   output = '';
@@ -153,10 +143,10 @@ describe('on a database with the bundled release', () => {
     ['dose: 1-2 L/ha -> 1-1.5 L/ha\n      maximum dose: 2 -> 1.5', CORRECTED_DOSE],
     ['pre-harvest days: 7 -> (blank)', { uses: [{ ...USE, preharvest_days: '' }] }],
     ['meat withdrawal days: (blank) -> 28', { uses: [{ ...USE, withdrawal: 'Carne: 28 días' }] }],
-    ['removed use: Cultivo ficticio / Plaga ficticia\n      dose: 1-2 L/ha', { uses: [] }],
-    ['added use: Otro / Plaga ficticia', { uses: [USE, { ...USE, crop: 'Otro' }] }],
+    ['removed use: Maíz / Plaga ficticia\n      dose: 1-2 L/ha', { uses: [] }],
+    ['added use: Sorgo / Plaga ficticia', { uses: [USE, { ...USE, crop: 'Sorgo' }] }],
     ['re-entry hours: 12 -> 24', { sheets: [{ ...SHEET, reentry_hours: '24' }] }],
-    ['category: blue -> red', { sheets: [{ ...SHEET, tox_category: '2' }] }],
+    ['category: green -> red', { sheets: [{ ...SHEET, tox_category: '2' }] }],
     [
       'Added products: 1\n  Ficticio Nuevo (no registration)',
       { sheets: [SHEET, { ...SHEET, trade_name: 'Ficticio Nuevo', registration_no: '' }] },

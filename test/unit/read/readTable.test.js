@@ -104,8 +104,16 @@ describe('files', () => {
       'crop_name,limit,Limit',
       'column limit: the header has this column twice',
     ],
-    ['an unquoted comma', 'crop_name,limit,note\na,1,5,', 'row 2: the row has 4 cells'],
-    ['a missing comma', 'crop_name,note,limit\na,1', 'row 2: the row has 2 cells'],
+    [
+      'an unquoted comma',
+      'crop_name,limit,note\na,1,5,',
+      'row 2: the header has 3 cells and this row has 4',
+    ],
+    [
+      'a missing comma',
+      'crop_name,note,limit\na,1',
+      'row 2: the header has 3 cells and this row has 2',
+    ],
     ['an unclosed quote', 'crop_name,limit\na,1\n"b,2\nc,3', 'row 3: the quotes of a cell'],
     [
       'a blank required cell',
