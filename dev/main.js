@@ -12,6 +12,7 @@ import { links } from './standIns/links.js';
 import { pdf } from './standIns/pdf.js';
 import { share } from './standIns/share.js';
 import { createBrowserSqlite } from './standIns/sqlite.js';
+import { systemSearch } from './standIns/systemSearch.js';
 import { catalogSource, network } from './standIns/updates.js';
 
 const readBundledCatalog = async () => {
@@ -35,6 +36,7 @@ const services = {
   haptics: { triggerImpact: () => navigator.vibrate?.(10) },
   network,
   catalogSource,
+  systemSearch,
   clock: { now: () => new Date() },
   appInfo: {
     version: packageInfo.version,

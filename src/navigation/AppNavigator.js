@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useSystemSearch } from '../hooks/systemSearch/useSystemSearch.js';
 import { useAutomaticUpdates } from '../hooks/update/useCatalogUpdate.js';
 import { useTheme } from '../hooks/useTheme.js';
 import { linking } from './linking.js';
@@ -11,6 +12,7 @@ const DOCUMENT_TITLE = { enabled: false };
 /** The navigation container. `startsAtHome` ignores the link that launched the app. */
 const AppNavigator = ({ startsAtHome }) => {
   useAutomaticUpdates();
+  useSystemSearch();
   const { colors, isDark } = useTheme();
   const navigationTheme = useMemo(
     () => ({
