@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import Database from 'better-sqlite3';
 
-/** Returns a `wrapSqlite` that awaits `beforeStatement({fileName, sql, params})`, which may throw. */
+/** Returns a `wrapSqlite` that awaits `beforeStatement('<file> <sql> <params>')`, which may throw. */
 export const interceptStatements = (beforeStatement) => (sqlite) => ({
   ...sqlite,
   openDatabase: async (fileName) => {
@@ -9,7 +9,7 @@ export const interceptStatements = (beforeStatement) => (sqlite) => ({
     return {
       ...connection,
       execute: async (sql, params) => {
-        await beforeStatement({ fileName, sql, params });
+        await beforeStatement(`${fileName} ${sql} ${params}`);
         return connection.execute(sql, params);
       },
     };

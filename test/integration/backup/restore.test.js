@@ -151,8 +151,8 @@ test('lists older restored views after the local ones', async () => {
 
 test('a write that fails in the last table changes nothing', async () => {
   const context = await createTestContext({
-    wrapSqlite: interceptStatements(({ sql }) => {
-      if (sql.startsWith('INSERT INTO favourites')) throw new Error('database or disk is full');
+    wrapSqlite: interceptStatements((statement) => {
+      if (statement.includes('INSERT INTO favourites')) throw new Error('database or disk is full');
     }),
   });
   await insertUserData(context.userDb, { clients: [buildClient({ id: 'local', name: 'Local' })] });

@@ -1,0 +1,52 @@
+import fs from 'node:fs';
+import { gzipSync } from 'node:zlib';
+import { editPayload } from '../../dev/editPayload.js';
+import { createCatalogSource } from '../../src/api/catalogSource.js';
+import { parseRelease } from '../../src/domain/catalog/payload.js';
+import { REAL_PAYLOAD_PATH } from './paths.js';
+
+const BUNDLED_PAYLOAD = fs.readFileSync(REAL_PAYLOAD_PATH, 'utf8');
+
+export const BUNDLED_RELEASE = parseRelease(BUNDLED_PAYLOAD);
+export const NEXT_VERSION = BUNDLED_RELEASE.version + 1;
+
+/** Returns the payload of the real catalog after `editTables(tables)`, which mutates row objects. */
+export const buildPayload = (editTables, version = NEXT_VERSION) =>
+  editPayload(BUNDLED_PAYLOAD, version, editTables);
+
+/** Returns the `product`, `record` and `uses` row objects of the product with `productId`. */
+export const findProductRows = (tables, productId) => {
+  const product = tables.products.find((row) => row.id === productId);
+  return {
+    product,
+    record: tables.records.find((row) => row.id === product.recordId),
+    uses: tables.uses.filter((row) => row.recordId === product.recordId),
+  };
+};
+
+/** Answers the version request: the next version, unless `fields` overrides it. */
+export const sendRelease = (response, fields) =>
+  response.end(JSON.stringify({ ...BUNDLED_RELEASE, version: NEXT_VERSION, ...fields }));
+
+/** Writes the headers of a gzip response for `body`, and returns the bytes to send. */
+export const startGzipResponse = (response, body) => {
+  const gzipBytes = gzipSync(body, { level: 1 });
+  response.writeHead(200, { 'Content-Encoding': 'gzip', 'Content-Length': gzipBytes.length });
+  return gzipBytes;
+};
+
+/** Sends `body` compressed, as the catalog server does. */
+export const sendGzip = (response, body) => response.end(startGzipResponse(response, body));
+
+/** Creates a request listener from `onPayload(response)` and `onVersion(response)`. */
+export const createCatalogApi =
+  (onPayload, onVersion = sendRelease) =>
+  (request, response) => {
+    (request.url.startsWith('/catalog/version') ? onVersion : onPayload)(response);
+  };
+
+/** Returns the `catalogSource` and `network` services of a phone that is online. */
+export const createOnlineServices = (baseUrl) => ({
+  catalogSource: createCatalogSource({ baseUrl }),
+  network: { isOffline: async () => false },
+});
