@@ -32,6 +32,7 @@
         android:theme="@style/AppTheme"
         android:usesCleartextTraffic="${usesCleartextTraffic}"
         android:supportsRtl="false"
+        tools:replace="android:allowBackup,android:supportsRtl"
         tools:targetApi="31">
 
         <!-- The web view only lays out the PDF report, and must not contact Google. -->
