@@ -1,5 +1,31 @@
-export default {
-  displayName: 'native',
+const SOURCE_PACKAGES = [
+  'react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@gorhom',
+  '@shopify',
+  '@dr.pogodin',
+  'lodash-es',
+  'lucide-react-native',
+];
+
+/** `platform` selects the `.android.js` or `.ios.js` files of React Native and the libraries. */
+const createNativeProject = (platform) => ({
+  displayName: platform,
   preset: '@react-native/jest-preset',
+  haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+  resolver: 'react-native-worklets/jest/resolver',
   testMatch: ['<rootDir>/test/native/**/*.test.js'],
-};
+  modulePathIgnorePatterns: ['<rootDir>/build'],
+  // The entry that Metro uses. The CommonJS build makes worklets capture all of react-native.
+  moduleNameMapper: { '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src' },
+  globalSetup: '<rootDir>/test/support/setUpCatalog.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/native/doubles/installNativeModules.js'],
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!(${SOURCE_PACKAGES.join('|')})/)`],
+});
+
+export const nativeProjects = ['android', 'ios'].map(createNativeProject);
+
+export default nativeProjects[1];
