@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { isSearchable } from '../domain/search/searchQuery.js';
-import { useRecentProducts } from '../hooks/recents/useRecentProducts.js';
+import { useSuggestedProducts } from '../hooks/recents/useSuggestedProducts.js';
 import { useProductSearch } from '../hooks/search/useProductSearch.js';
 import { useTranslation } from '../hooks/useTranslation.js';
 import PickerSheet from './PickerSheet.js';
@@ -17,10 +17,10 @@ const ProductPickerSheet = ({ isOpen, ...pickerProps }) =>
 const OpenProductPicker = ({ onSelect, ...sheetProps }) => {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const recentsQuery = useRecentProducts();
+  const suggestedProducts = useSuggestedProducts();
   const { query: matchesQuery, loadNextPage } = useProductSearch(query);
   const isSearching = isSearchable(query);
-  const showsRecents = !isSearching && recentsQuery.data?.length > 0;
+  const showsSuggestions = !isSearching && suggestedProducts.length > 0;
 
   const handlePress = (product) => {
     onSelect(product);
@@ -33,9 +33,12 @@ const OpenProductPicker = ({ onSelect, ...sheetProps }) => {
       query={query}
       onQueryChange={setQuery}
       placeholder={t('search_product_placeholder')}
-      itemsQuery={showsRecents ? recentsQuery : matchesQuery}
+      itemsQuery={matchesQuery}
+      data={isSearching ? matchesQuery.data : suggestedProducts}
       renderItem={({ item }) => <ProductRow product={item} onPress={handlePress} />}
-      ListHeaderComponent={showsRecents ? <SectionStrip title={t('search_recents')} /> : null}
+      ListHeaderComponent={
+        showsSuggestions ? <SectionStrip title={t('search_suggested_products')} /> : null
+      }
       emptyMessage={t(isSearching ? 'no_matches' : 'search_product_hint')}
       onEndReached={loadNextPage}
       testID='ProductPickerSheet'

@@ -8,17 +8,10 @@ import Touchable from './Touchable.js';
 import ToxicBadge from './ToxicBadge.js';
 
 /**
- * The list row of a product summary. `onPress` receives the product, `children` follow its texts,
- * and `trailing` stands at the row's end, outside the pressable area.
+ * The list row of a product summary. `onPress` receives the product, and `trailing` stands at the
+ * row's end, outside the pressable area.
  */
-const ProductRow = ({
-  product,
-  onPress,
-  trailing,
-  children,
-  testID = 'ProductRow',
-  ...pressableProps
-}) => {
+const ProductRow = ({ product, onPress, trailing, testID = 'ProductRow', ...pressableProps }) => {
   const styles = useStyles(createStyles);
   return (
     <View style={styles.row}>
@@ -32,7 +25,7 @@ const ProductRow = ({
           <AppText variant='row' font='bold' style={styles.title} testID='ProductRowName'>
             {product.tradeName}
           </AppText>
-          <ToxicBadge toxCategory={product.toxCategory} />
+          <ToxicBadge toxCategory={product.toxCategory} style={styles.badge} />
         </View>
         {Boolean(product.ingredientSummary) && (
           <AppText numberOfLines={2}>{product.ingredientSummary}</AppText>
@@ -41,7 +34,6 @@ const ProductRow = ({
           {[product.companyName, product.registrationNo].filter(Boolean).join('\n')}
         </AppText>
         {Boolean(product.hasUseTable) && <UseTableMark product={product} />}
-        {children}
       </Touchable>
       {trailing}
     </View>
@@ -70,8 +62,9 @@ const createStyles = (theme) => ({
     backgroundColor: theme.colors.background,
   },
   content: { flex: 1, gap: 2, paddingHorizontal: theme.gutter, paddingVertical: 12 },
-  titleLine: { flexDirection: 'row', gap: 12 },
-  title: { flex: 1 },
+  titleLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, rowGap: 2 },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+  badge: { flexShrink: 0 },
   mark: {
     alignSelf: 'flex-start',
     overflow: 'hidden',

@@ -17,7 +17,7 @@ import { formatEntityName } from './entityLabels.js';
  */
 
 /** Keeps the statement of a filter with every field at its limit under SQLite's 999 variables. */
-export const MAX_VALUES_PER_FIELD = 100;
+export const MAX_VALUES_PER_FIELD = 50;
 
 /** The filter field that holds the ids of each kind of catalog entry. */
 export const FILTER_FIELDS_BY_KIND = {

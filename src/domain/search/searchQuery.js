@@ -12,7 +12,7 @@ export const MATCH_RANKS = { exact: 0, prefix: 1, wordPrefix: 2, substring: 3, o
 /** A query with more keywords is matched only as a whole. Each keyword adds subqueries. */
 const MAX_KEYWORD_COUNT = 8;
 const PHRASE_LENGTHS = [1, 2, 3];
-const MIN_STEM_LENGTH = 4;
+const MIN_STEM_LENGTH = 3;
 const MIN_TYPE_KEYWORD_LENGTH = 4;
 
 const STOP_WORDS = new Set(

@@ -65,7 +65,8 @@ export const listEntries = async (catalog, { kind, text = '', translator }) => {
   if (!SHORT_LISTS[kind]) return searchEntities(catalog, { kind, text, language });
   const queryKey = toSearchKey(text);
   const entries = await SHORT_LISTS[kind](catalog, translator);
-  return entries.filter(({ name, ingredientNames = [] }) =>
+  const matches = entries.filter(({ name, ingredientNames = [] }) =>
     [name, ...ingredientNames].some((entryName) => toSearchKey(entryName).includes(queryKey)),
   );
+  return sortBy(matches, ({ name }) => !toSearchKey(name).startsWith(queryKey));
 };

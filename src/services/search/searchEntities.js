@@ -50,11 +50,13 @@ export const selectEntityMatches = (kind, query) => sql`SELECT ${buildColumnsSql
 /**
  * Selects the prohibitions with a name whose whole key is one of `searchKeys`, in the columns of
  * `selectEntityMatches`. A partial match never counts: 2,4-D is not the prohibited 2,4-DB.
+ * The endings of `metil` and `metílico` name the same substance.
  */
 export const selectProhibitions = (searchKeys) => sql`SELECT 'prohibition', id, name, 0, nameEn,
     NULL, since, NULL, NULL, NULL
   FROM prohibitions WHERE id IN (SELECT entityId FROM searchTerms
-    WHERE kind = 'prohibition' AND searchKey IN (${join(searchKeys)}))`;
+    WHERE kind = 'prohibition' AND replace(searchKey, 'ilico', 'il')
+      IN (${join(searchKeys.map((searchKey) => searchKey.replace('ilico', 'il')))}))`;
 
 /** Selects the entities of `kind` that satisfy the SQL `condition`. */
 export const selectEntities = (kind, condition) => sql`SELECT ${buildColumnsSql(kind)}

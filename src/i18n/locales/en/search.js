@@ -32,6 +32,7 @@ export default {
   search_count_column: 'products',
   search_prohibited_since: 'Ingredient prohibited in Mexico since %{date}',
   search_calculator: 'Dose calculator',
+  search_suggested_products: 'Recent and favourite',
   search_recents: 'Recently viewed',
   search_examples_title: 'Try a search',
   search_examples_hint:

@@ -32,6 +32,7 @@ export default {
   search_count_column: 'productos',
   search_prohibited_since: 'Ingrediente prohibido en México desde el %{date}',
   search_calculator: 'Calculadora de dosis',
+  search_suggested_products: 'Recientes y favoritos',
   search_recents: 'Vistos recientemente',
   search_examples_title: 'Prueba una búsqueda',
   search_examples_hint:

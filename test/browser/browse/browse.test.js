@@ -1,0 +1,46 @@
+import { getVisible, openApp, waitForText } from '../../support/browserApp.js';
+
+/** More than 400 rows of at most 120 pixels. */
+const LONG_SCROLL_OFFSET = 50_000;
+
+const getEntryRows = (page) => getVisible(page, 'EntityRow');
+
+test('a crop opens its products, and a product opens on that crop', async () => {
+  const page = await openApp('/browse');
+  await getEntryRows(page).filter({ hasText: 'Aguacate' }).click();
+  await getVisible(page, 'ProductRow').first().click();
+  expect(await getVisible(page, 'CropField').innerText()).toContain('Aguacate');
+});
+
+test('the end of the index rail jumps to the last letter', async () => {
+  const page = await openApp('/browse');
+  const rail = getVisible(page, 'IndexRail');
+  await getEntryRows(page).first().waitFor();
+  const { height } = await rail.boundingBox();
+  await rail.click({ position: { x: 20, y: height - 4 } });
+  expect(await waitForText(getEntryRows(page), /^Zan/)).toContain('Zanahoria');
+});
+
+test('the search box narrows the selected segment', async () => {
+  const page = await openApp('/browse');
+  await page.getByRole('tab', { name: 'Plaga' }).click();
+  await page.getByTestId('BrowseSearchInput').fill('frugiperda');
+  expect(await waitForText(getEntryRows(page), 'frugiperda')).toContain('Gusano cogollero');
+});
+
+test('the insecticide list keeps under 250 rows mounted after a long scroll', async () => {
+  const page = await openApp();
+  await page.getByRole('button', { name: 'Insecticida' }).click();
+  const list = await page.getByTestId('ProductList').elementHandle();
+  await page.waitForFunction(
+    ([scrollView, offset]) => {
+      scrollView.scrollTop = offset;
+      return scrollView.scrollTop >= offset;
+    },
+    [list, LONG_SCROLL_OFFSET],
+    { timeout: 90_000 },
+  );
+  const mountedRowCount = await page.getByTestId('ProductRow').count();
+  expect(mountedRowCount).toBeGreaterThan(0);
+  expect(mountedRowCount).toBeLessThan(250);
+});

@@ -1,0 +1,134 @@
+import fc from 'fast-check';
+import { EXAMPLE_QUERIES } from '../../../src/domain/search/searchQuery.js';
+import { hasMatches } from '../../../src/domain/search/searchResults.js';
+import { searchCatalog } from '../../../src/services/search/searchCatalog.js';
+import { searchEntities } from '../../../src/services/search/searchEntities.js';
+import { suggestSpelling } from '../../../src/services/search/suggestSpelling.js';
+import { createTestContext } from '../../support/testContext.js';
+
+let catalog;
+
+beforeAll(async () => {
+  ({ catalog } = await createTestContext());
+});
+
+const findGroup = async (text, kind) =>
+  (await searchCatalog(catalog, text)).groups.find((group) => group.kind === kind);
+
+const findNames = async (text, kind) => (await findGroup(text, kind)).items.map(({ name }) => name);
+
+const findBestMatch = async (text) => (await searchCatalog(catalog, text)).groups[0].items[0];
+
+describe('entities', () => {
+  test.each(['2,4-D', '2,4–D', '2 4 d', '24d'])('%s finds 2,4-D, not prohibited', async (text) => {
+    const { groups, prohibitions } = await searchCatalog(catalog, text);
+    expect(groups[0].items[0]).toMatchObject({ name: '2,4-D', prohibitedSince: null });
+    expect(prohibitions).toEqual([]);
+  });
+
+  test.each([
+    ['papa', ['Papa', 'Papaya']],
+    ['piña', ['Piña', 'Espinaca']],
+    ['tomatillo', ['Tomate de cáscara']],
+    ['tomate', ['Tomate', 'Jitomate', 'Tomate de cáscara']],
+  ])('%s gives the crops %j', async (text, expectedNames) => {
+    expect(await findNames(text, 'crop')).toEqual(expectedNames);
+  });
+
+  test('tomatillo gives only tomate de cáscara in the crop picker', async () => {
+    const crops = await searchEntities(catalog, { kind: 'crop', text: 'tomatillo' });
+    expect(crops.map((crop) => crop.name)).toEqual(['Tomate de cáscara']);
+  });
+
+  test.each([
+    ['glifosato', { kind: 'ingredient', name: 'Glifosato' }],
+    ['glyphosate', { kind: 'ingredient', name: 'Glifosato' }],
+    ['spodoptera frugiperda', { kind: 'pest', name: 'Gusano cogollero' }],
+    ['aguacatero', { kind: 'crop', name: 'Aguacate' }],
+    ['syngenta', { kind: 'company', name: 'Syngenta Agro' }],
+    ['fúngicida', { kind: 'type', id: 'fungicide' }],
+  ])('the first result for %s is %j', async (text, expectedMatch) => {
+    expect(await findBestMatch(text)).toMatchObject(expectedMatch);
+  });
+
+  test('a group says when it has more matches than it shows', async () => {
+    expect((await findGroup('gusano', 'pest')).hasMore).toBe(true);
+    expect((await findGroup('tomate', 'crop')).hasMore).toBe(false);
+  });
+});
+
+describe('products', () => {
+  test.each([
+    ['lannate', 'Lannate', 'red'],
+    ['decis forte', 'Decis Forte', 'yellow'],
+    ['amistar', 'Amistar', 'blue'],
+    ['exalt', 'Exalt', 'green'],
+  ])('the first result for %s is %s, in the %s category', async (text, tradeName, toxCategory) => {
+    expect(await findBestMatch(text)).toMatchObject({ tradeName, toxCategory });
+  });
+});
+
+describe('prohibited ingredients', () => {
+  test.each([
+    ['carbofurano', 'Carbofurano'],
+    ['carbofuran', 'Carbofurano'],
+    ['carbofurán 350 para maíz', 'Carbofurano'],
+    ['azinfos metilico 35', 'Azinfos metílico'],
+    ['paratión etílico', 'Paratión etil'],
+    ['2,4-DB', '2,4-DB'],
+  ])('%s answers that %s is prohibited, with the date', async (text, name) => {
+    const { prohibitions } = await searchCatalog(catalog, text);
+    expect(prohibitions).toMatchObject([{ name, prohibitedSince: '2025-09-05' }]);
+  });
+});
+
+describe('no matches', () => {
+  test.each(['%%', '__', "''", '**', '[a', 'glifozato'])('%s has no matches', async (text) => {
+    expect(hasMatches(await searchCatalog(catalog, text))).toBe(false);
+  });
+
+  test.each([
+    ['glifozato', 'glifosato'],
+    ['sipermetrina', 'cipermetrina'],
+    ['mancoseb', 'mancozeb'],
+    ['lanate', 'lannate'],
+    ['cogoyero en maíz', 'cogollero en maiz'],
+    ['funjicida', 'fungicida'],
+    ['endosulfam', 'endosulfan'],
+    ['qqqqwwww', null],
+    ['%%', null],
+  ])('the suggestion for %s is %s', async (text, expectedSuggestion) => {
+    expect(await suggestSpelling(catalog, text)).toBe(expectedSuggestion);
+  });
+
+  test('a correction without matches is not suggested', async () => {
+    expect(await suggestSpelling(catalog, 'glifozato cogollero')).toBeNull();
+  });
+});
+
+test.each(EXAMPLE_QUERIES)('the example query %s finds products', async (text) => {
+  expect((await findGroup(text, 'product')).items.length).toBeGreaterThan(0);
+});
+
+test('any text of up to 100 characters is answered', async () => {
+  const shortWords = fc.array(fc.stringMatching(/^[a-z0-9]{1,3}$/), { maxLength: 25 });
+  const texts = fc.oneof(
+    fc.string({ maxLength: 100, size: 'max' }),
+    shortWords.map((words) => words.join(' ')),
+  );
+  await fc.assert(
+    fc.asyncProperty(texts, async (text) => {
+      expect(await searchCatalog(catalog, text)).toMatchObject({ text });
+    }),
+    { seed: 2, examples: [['man c p s t b m g']] },
+  );
+});
+
+test.each(['ma', 'zzz', 'glifosato', 'fungicida', 'gusano cogollero en maíz', 'RSCO'])(
+  'searching %s takes at most four statements',
+  async (text) => {
+    const query = jest.fn(catalog.query);
+    await searchCatalog({ query }, text);
+    expect(query.mock.calls.length).toBeLessThanOrEqual(4);
+  },
+);

@@ -1,0 +1,116 @@
+import fc from 'fast-check';
+import sortBy from 'lodash-es/sortBy.js';
+import uniq from 'lodash-es/uniq.js';
+import { MATCH_RANKS } from '../../../src/domain/search/searchQuery.js';
+import { toSearchKey, toSearchWords } from '../../../src/domain/text.js';
+import { getSignalWord } from '../../../src/domain/toxicity.js';
+import { listFilteredProducts } from '../../../src/services/browse/filterProducts.js';
+import { searchProducts } from '../../../src/services/search/searchProducts.js';
+import { createTestContext } from '../../support/testContext.js';
+
+const ALL_ROWS = { limit: 100_000 };
+const ARMYWORM_ID = 'spodoptera-frugiperda';
+
+let catalog;
+
+beforeAll(async () => {
+  ({ catalog } = await createTestContext());
+});
+
+const findProducts = (text) => searchProducts(catalog, text, ALL_ROWS);
+const getIds = (products) => products.map((product) => product.id);
+const getDistinctValues = (products, key) => uniq(products.map((product) => product[key]));
+
+test('name matches equal a plain ranking of every trade name', async () => {
+  const products = await catalog.query(
+    'SELECT products.*, hasUseTable FROM products JOIN records ON records.id = recordId',
+  );
+  const rankNames = (text) => {
+    const key = toSearchKey(text);
+    const words = toSearchWords(text);
+    const getRank = ({ searchKey, searchWords }) =>
+      [searchKey === key, searchKey.startsWith(key), searchWords.includes(words), true].indexOf(
+        true,
+      );
+    return sortBy(
+      products.filter(({ searchKey }) => searchKey.includes(key)),
+      [getRank, ({ hasUseTable }) => -hasUseTable, 'sortOrder'],
+    );
+  };
+  const nameParts = fc
+    .tuple(fc.noBias(fc.nat(products.length - 1)), fc.nat(6), fc.integer({ min: 2, max: 20 }))
+    .map(([index, start, length]) => products[index].tradeName.slice(start, start + length))
+    .filter((text) => toSearchKey(text).length >= 2);
+
+  await fc.assert(
+    fc.asyncProperty(nameParts, async (text) => {
+      const matches = await findProducts(text);
+      const nameMatches = matches.filter(({ matchRank }) => matchRank < MATCH_RANKS.otherFields);
+      expect(getIds(nameMatches)).toEqual(getIds(rankNames(text)));
+    }),
+    { seed: 3 },
+  );
+});
+
+test.each(['zo', 'forte', 'fungicida bayer'])(
+  'the pages of %s form its whole list',
+  async (text) => {
+    const expectedProducts = await findProducts(text);
+    const pagedProducts = [];
+    for (let offset = 0; offset < expectedProducts.length; offset += 20) {
+      pagedProducts.push(...(await searchProducts(catalog, text, { limit: 20, offset })));
+    }
+    expect(expectedProducts.length).toBeGreaterThan(20);
+    expect(getIds(pagedProducts)).toEqual(getIds(expectedProducts));
+  },
+);
+
+describe('registration numbers', () => {
+  test.each(['RSCO-FUMI-0401', 'fumi 0401'])('every result for %s says Danger', async (text) => {
+    const categories = getDistinctValues(await findProducts(text), 'toxCategory');
+    expect(uniq(categories.map(getSignalWord))).toEqual(['danger']);
+  });
+
+  test('a whole number gives its trade names, those with a use table first', async () => {
+    const products = await findProducts('rsco-inac-0119-390-009-011');
+    expect(products[0].tradeName).toBe('Decis Forte');
+    expect(getDistinctValues(products, 'registrationNo')).toEqual(['RSCO-INAC-0119-390-009-011']);
+  });
+});
+
+describe('several words', () => {
+  test.each([
+    ['cogollero maiz', { cropIds: ['maiz'], pestIds: [ARMYWORM_ID] }],
+    ['gusano cogollero en maíz', { cropIds: ['maiz'], pestIds: [ARMYWORM_ID] }],
+    ['maíz spodoptera frugiperda', { cropIds: ['maiz'], pestIds: [ARMYWORM_ID] }],
+    ['fungicidas para papa', { cropIds: ['papa'], types: ['fungicide'] }],
+  ])('%s gives the products of the filter %j', async (text, filter) => {
+    const expectedProducts = await listFilteredProducts(catalog, filter, ALL_ROWS);
+    expect(expectedProducts.length).toBeGreaterThan(0);
+    expect(getIds(await findProducts(text))).toEqual(getIds(expectedProducts));
+  });
+
+  test('a product found by its use carries that crop and pest', async () => {
+    const products = await findProducts('cogollero maiz');
+    expect(getDistinctValues(products, 'cropId')).toEqual(['maiz']);
+    expect(getDistinctValues(products, 'pestId')).toEqual([ARMYWORM_ID]);
+  });
+
+  test('a crop and a pest of different use rows do not match', async () => {
+    expect(await findProducts('decis forte cogollero')).toHaveLength(1);
+    expect(await findProducts('decis forte cebolla')).toHaveLength(1);
+    expect(await findProducts('decis forte cogollero cebolla')).toEqual([]);
+  });
+
+  test('the words of a name need not be adjacent', async () => {
+    expect(await findProducts('faena 360')).toMatchObject([
+      { tradeName: 'Faena Fuerte con Transorb 360' },
+    ]);
+  });
+
+  test('an ingredient does not select the crop that is named after it', async () => {
+    const products = await findProducts('glifosato monsanto');
+    expect(products[0].hasUseTable).toBe(1);
+    expect(getDistinctValues(products, 'cropId')).toEqual([null]);
+  });
+});
