@@ -11,7 +11,8 @@ const getProductRow = (parent, tradeName) =>
   parent.getByTestId('ProductRow').filter({ hasText: tradeName, visible: true }).first();
 
 test('acceptance check 1: a fresh install finds glifosato offline', async () => {
-  const page = await openApp();
+  // Going offline can interrupt the update check that starts at launch.
+  const page = await openApp('/', { expectedError: /ERR_INTERNET_DISCONNECTED/ });
   await page.context().setOffline(true);
   const results = await searchFor(page, 'glifosato');
   expect(await waitForText(results, 'Ingredientes activos')).toContain('Glifosato');
