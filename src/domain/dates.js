@@ -10,8 +10,11 @@ export const toLocalDate = (date) => dayjs(date).format('YYYY-MM-DD');
 export const toLocalTime = (date) => dayjs(date).format('HH:mm');
 
 /** Returns the instant of a local calendar day and time. */
-export const parseLocalDateTime = (localDate, localTime = '00:00') =>
-  dayjs(`${localDate}T${localTime}`).toDate();
+export const parseLocalDateTime = (localDate, localTime = '00:00') => {
+  const [year, month, day] = localDate.split('-');
+  const [hours, minutes] = localTime.split(':');
+  return new Date(year, month - 1, day, hours, minutes);
+};
 
 /** Adds elapsed time, rounded up to a minute. A daylight-saving change shifts the clock time. */
 export const addElapsedHours = (date, hours) =>

@@ -16,7 +16,7 @@ export const toFormValues = (columns) => mapValues(columns, (value) => value ?? 
 export const readIntervalValues = (product, values) =>
   toFormValues(readLabelIntervals(product, listMatchingUses(product, values)));
 
-/** Drops the selected use, and its dose and method unless the user has typed over them. */
+/** Drops the selected use, and a pre-filled dose and method unless the user has typed over them. */
 const clearUse = ({ dose, method, prefilled }) => ({
   useId: '',
   prefilled: null,

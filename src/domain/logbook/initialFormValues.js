@@ -19,7 +19,7 @@ const EMPTY_VALUES = {
   treatmentKind: 'crop',
   totalUnit: 'L',
   useId: '',
-  // The `{dose, method}` that the selected use filled in.
+  // The `{dose, method}` that came from the selected use or from the repeated entry.
   prefilled: null,
 };
 
@@ -58,4 +58,5 @@ export const getRepeatEntryValues = (entry, { today, product }) => ({
   ...(product && toFormValues(toProductSnapshot(product))),
   ...pickBy(readIntervalValues(product, entry)),
   date: today,
+  prefilled: { dose: entry.dose, method: entry.method },
 });

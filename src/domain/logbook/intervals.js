@@ -23,14 +23,13 @@ export const getIntervalUnit = (field) => (field === 'reentryHours' ? 'hours' : 
 /** Tells whether an interval value is a number, as opposed to a keyword or unknown. */
 export const isNumericInterval = (value) => Boolean(value) && !Number.isNaN(Number(value));
 
-/**
- * Lists the interval fields that apply to `entry`: those that its `treatmentKind` requires, and any
- * other that has a value. A listed field without a value is unknown.
- */
+/** Tells whether an interval applies to `entry`: it has a value, or the treatment kind requires it. */
+export const hasIntervalField = (entry, field) =>
+  Boolean(entry[field]) || REQUIRED_FIELDS[entry.treatmentKind].includes(field);
+
+/** Lists the interval fields that apply to `entry`. A listed field without a value is unknown. */
 export const listIntervalFields = (entry) =>
-  INTERVAL_FIELDS.filter(
-    (field) => Boolean(entry[field]) || REQUIRED_FIELDS[entry.treatmentKind].includes(field),
-  );
+  INTERVAL_FIELDS.filter((field) => hasIntervalField(entry, field));
 
 /** Lists the interval fields that apply to `entry` and have no value. */
 export const listUnknownFields = (entry) =>

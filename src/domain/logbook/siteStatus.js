@@ -5,6 +5,7 @@ import sumBy from 'lodash-es/sumBy.js';
 import { INTERVAL_NEVER } from '../catalog/constants.js';
 import {
   getIntervalEnd,
+  hasIntervalField,
   INTERVAL_FIELDS,
   isNumericInterval,
   listIntervalFields,
@@ -23,26 +24,24 @@ import {
 /** Harvest and grazing need access to the site, so neither can start before re-entry. */
 const FIELDS_AFTER_REENTRY = ['preHarvestDays', 'grazingDays'];
 
-const findLatestEnd = (entries, fields) =>
-  maxBy(
-    fields.flatMap((field) =>
-      entries
-        .filter((entry) => isNumericInterval(entry[field]))
-        .map((entry) => ({ endsAt: getIntervalEnd(entry, field), tradeName: entry.tradeName })),
-    ),
-    'endsAt',
-  );
+const findLatestEnd = (entries, field) => {
+  const ends = entries
+    .filter((entry) => isNumericInterval(entry[field]))
+    .map((entry) => ({ endsAt: getIntervalEnd(entry, field), tradeName: entry.tradeName }));
+  return maxBy(ends, ({ endsAt }) => endsAt.getTime());
+};
 
-const getRestriction = (field, { datedEntries, undatedEntries }, now) => {
+const getRestriction = (field, { latestEnds, unknownFields, undatedEntries }, now) => {
   const permanentEntry = undatedEntries.find((entry) => entry[field] === INTERVAL_NEVER);
   if (permanentEntry) {
     return { field, state: 'permanent', hasUnknown: false, tradeName: permanentEntry.tradeName };
   }
   const fields = FIELDS_AFTER_REENTRY.includes(field) ? [field, 'reentryHours'] : [field];
-  const hasUnknown = undatedEntries.some((entry) =>
-    listUnknownFields(entry).some((unknownField) => fields.includes(unknownField)),
+  const hasUnknown = fields.some((name) => unknownFields.has(name));
+  const latestEnd = maxBy(
+    fields.map((name) => latestEnds.get(name)),
+    (end) => end?.endsAt.getTime(),
   );
-  const latestEnd = findLatestEnd(datedEntries, fields);
   if (latestEnd?.endsAt > now) return { field, state: 'running', hasUnknown, ...latestEnd };
   return { field, state: hasUnknown ? 'unknown' : 'clear', hasUnknown };
 };
@@ -58,11 +57,15 @@ const getRestriction = (field, { datedEntries, undatedEntries }, now) => {
 export const getSiteStatus = (source, now) => {
   const { datedEntries, undatedEntries, treatmentKind } = source;
   const currentFields = treatmentKind ? listIntervalFields({ treatmentKind }) : [];
-  const entryFields = new Set([...datedEntries, ...undatedEntries].flatMap(listIntervalFields));
-  const restrictions = INTERVAL_FIELDS.filter(
-    (field) => currentFields.includes(field) || entryFields.has(field),
-  )
-    .map((field) => getRestriction(field, source, now))
+  const entries = [...datedEntries, ...undatedEntries];
+  const fields = INTERVAL_FIELDS.filter(
+    (field) =>
+      currentFields.includes(field) || entries.some((entry) => hasIntervalField(entry, field)),
+  );
+  const latestEnds = new Map(fields.map((field) => [field, findLatestEnd(datedEntries, field)]));
+  const unknownFields = new Set(undatedEntries.flatMap(listUnknownFields));
+  const restrictions = fields
+    .map((field) => getRestriction(field, { latestEnds, unknownFields, undatedEntries }, now))
     .filter(({ field, state }) => state !== 'clear' || currentFields.includes(field));
   const unknownEntries = undatedEntries.filter((entry) => listUnknownFields(entry).length > 0);
   return {

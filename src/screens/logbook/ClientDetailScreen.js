@@ -1,4 +1,4 @@
-import FileOutput from 'lucide-react-native/icons/file-output';
+import FileDown from 'lucide-react-native/icons/file-down';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import Button from '../../components/Button.js';
 import ButtonRow from '../../components/ButtonRow.js';
@@ -60,7 +60,7 @@ const ClientDetailScreen = ({ navigation, route }) => {
             <Button
               variant='outlined'
               isCompact
-              icon={FileOutput}
+              icon={FileDown}
               label={t('logbook_export')}
               onPress={() => navigation.navigate('Export', { clientId })}
               testID='ExportButton'

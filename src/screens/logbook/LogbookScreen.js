@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { FlashList } from '@shopify/flash-list';
 import countBy from 'lodash-es/countBy.js';
 import DatabaseBackup from 'lucide-react-native/icons/database-backup';
-import FileOutput from 'lucide-react-native/icons/file-output';
+import FileDown from 'lucide-react-native/icons/file-down';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
 import Button from '../../components/Button.js';
@@ -45,7 +45,7 @@ const LogbookScreen = ({ navigation }) => {
     <>
       {clientCount > 0 && (
         <IconButton
-          icon={FileOutput}
+          icon={FileDown}
           label={t('logbook_export')}
           onPress={() => navigation.navigate('Export', {})}
           testID='ExportButton'

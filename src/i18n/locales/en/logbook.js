@@ -138,15 +138,15 @@ export default {
   logbook_until_meatWithdrawalDays: 'No slaughter until',
   logbook_until_milkWithdrawalDays: 'No milk use until',
   logbook_state_clear: 'No wait pending',
-  logbook_state_unknown: 'Unknown: check the label',
+  logbook_state_unknown: 'Unknown',
+  logbook_check_label: 'Unknown: check the label',
   logbook_state_permanent: 'Not for human consumption',
-  logbook_state_maybe_later: 'It may be later. Unknown: check the label',
-  logbook_unknown_record: 'Record intervals of %{tradeName}',
+  logbook_or_later: 'or later',
   logbook_unknown_more: {
-    one: '1 more entry with unknown intervals',
-    other: '%{countText} more entries with unknown intervals',
+    one: 'And 1 more entry to check',
+    other: 'And %{countText} more entries to check',
   },
-  logbook_rotation_title: 'Repeated resistance group: %{groups}',
+  logbook_rotation_title: '%{groups}: repeated resistance group',
   logbook_rotation_message:
     'Already applied here with %{tradeName} on %{date}. Alternating groups delays resistance.',
 };

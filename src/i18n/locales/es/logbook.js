@@ -145,15 +145,15 @@ export default {
   logbook_until_meatWithdrawalDays: 'No sacrificar hasta',
   logbook_until_milkWithdrawalDays: 'No usar la leche hasta',
   logbook_state_clear: 'Sin espera pendiente',
-  logbook_state_unknown: 'Desconocido: revisa la etiqueta',
+  logbook_state_unknown: 'Desconocido',
+  logbook_check_label: 'Desconocido: revisa la etiqueta',
   logbook_state_permanent: 'No apta para consumo humano',
-  logbook_state_maybe_later: 'Puede ser más tarde. Desconocido: revisa la etiqueta',
-  logbook_unknown_record: 'Anotar intervalos de %{tradeName}',
+  logbook_or_later: 'o después',
   logbook_unknown_more: {
-    one: '1 aplicación más con intervalos desconocidos',
-    other: '%{countText} aplicaciones más con intervalos desconocidos',
+    one: 'Y 1 aplicación más por revisar',
+    other: 'Y %{countText} aplicaciones más por revisar',
   },
-  logbook_rotation_title: 'Grupo de resistencia repetido: %{groups}',
+  logbook_rotation_title: '%{groups}: grupo de resistencia repetido',
   logbook_rotation_message:
     'Ya se aplicó aquí con %{tradeName} el %{date}. Alternar grupos retrasa la resistencia.',
 };

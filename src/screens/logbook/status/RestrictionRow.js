@@ -14,34 +14,51 @@ const APPEARANCES = {
   clear: { icon: CircleCheck, color: 'success' },
 };
 
-/** One `Restriction` of a site: what must wait, and until when. */
-const RestrictionRow = ({ restriction }) => {
+/** One `Restriction` of a site: what must wait, until when and, unless `isCompact`, for which product. */
+const RestrictionRow = ({ restriction, isCompact }) => {
   const { t, formatDateTime } = useTranslation();
   const { field, state, endsAt, tradeName, hasUnknown } = restriction;
   const { icon, color } = APPEARANCES[state];
   const isRunning = state === 'running';
   return (
     <View accessible style={styles.row} testID='RestrictionRow'>
-      <Icon icon={icon} color={color} size={20} />
-      <View style={styles.texts}>
+      <Icon icon={icon} color={color} size={isCompact ? 16 : 20} />
+      <View style={[styles.texts, isCompact && styles.inlineTexts]}>
         <AppText>{t(isRunning ? `logbook_until_${field}` : `logbook_status_${field}`)}</AppText>
-        <AppText variant='row' font='bold' color={color}>
-          {isRunning ? formatDateTime(endsAt) : t(`logbook_state_${state}`)}
-          {Boolean(tradeName) && <AppText color='muted'>{` · ${tradeName}`}</AppText>}
-        </AppText>
-        {isRunning && hasUnknown && (
-          <AppText font='medium' color='warning'>
-            {t('logbook_state_maybe_later')}
+        <View style={styles.inlineTexts}>
+          <AppText
+            variant={isCompact ? 'body' : 'row'}
+            font='bold'
+            color={color}
+            style={styles.text}
+          >
+            {isRunning ? formatDateTime(endsAt) : t(`logbook_state_${state}`)}
+            {isRunning && hasUnknown && (
+              <AppText font='bold' color='warning'>{` ${t('logbook_or_later')}`}</AppText>
+            )}
           </AppText>
-        )}
+          {!isCompact && Boolean(tradeName) && (
+            <AppText color='muted' style={styles.text}>
+              {tradeName}
+            </AppText>
+          )}
+        </View>
       </View>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   texts: { flex: 1 },
+  inlineTexts: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 6,
+  },
+  text: { flexShrink: 1 },
 });
 
 export default RestrictionRow;

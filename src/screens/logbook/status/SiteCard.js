@@ -9,10 +9,8 @@ import { formatSiteSubtitle } from '../../../domain/logbook/formatSite.js';
 import { useTranslation } from '../../../hooks/useTranslation.js';
 import SiteStatus from './SiteStatus.js';
 
-const MAX_PRODUCT_COUNT = 2;
-
 /** A site's name, which opens the site, above its status. */
-const SiteCard = ({ site, showsClient = false, style }) => {
+const SiteCard = ({ site, showsClient = false, isCompact = false, style }) => {
   const navigation = useNavigation();
   const { t } = useTranslation();
   const { clientId, siteId } = site;
@@ -36,7 +34,7 @@ const SiteCard = ({ site, showsClient = false, style }) => {
         </View>
         <Icon icon={ChevronRight} color='outline' size={20} />
       </Touchable>
-      <SiteStatus site={site} maxProductCount={MAX_PRODUCT_COUNT} />
+      <SiteStatus site={site} maxProductCount={isCompact ? 1 : 2} isCompact={isCompact} />
     </Card>
   );
 };

@@ -16,7 +16,12 @@ const SitePreviewList = ({ sites, maxCount, clientId, emptyMessage }) => {
     <View style={styles.list} testID='SitePreviewList'>
       {sites.length === 0 && <AppText color='muted'>{emptyMessage}</AppText>}
       {sites.slice(0, maxCount).map((site) => (
-        <SiteCard key={getSiteKey(site)} site={site} showsClient={!clientId} />
+        <SiteCard
+          key={getSiteKey(site)}
+          site={site}
+          showsClient={!clientId}
+          isCompact={!clientId}
+        />
       ))}
       {sites.length > maxCount && (
         <Button

@@ -1,14 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import uniqBy from 'lodash-es/uniqBy.js';
-import PencilLine from 'lucide-react-native/icons/pencil-line';
 import AppText from '../../../components/AppText.js';
-import Button from '../../../components/Button.js';
 import { useTranslation } from '../../../hooks/useTranslation.js';
 import RestrictionRow from './RestrictionRow.js';
+import UnknownProductRow from './UnknownProductRow.js';
 
-/** The restrictions of a site, and a button for each of the latest products with an unknown one. */
-const SiteStatus = ({ site, maxProductCount }) => {
-  const navigation = useNavigation();
+/** The restrictions of a site, then the latest `maxProductCount` products with an unknown one. */
+const SiteStatus = ({ site, maxProductCount, isCompact = false }) => {
   const { t } = useTranslation();
   const namedEntries = uniqBy(site.unknownEntries, 'tradeName').slice(0, maxProductCount);
   const otherCount = site.unknownCount - namedEntries.length;
@@ -19,18 +16,10 @@ const SiteStatus = ({ site, maxProductCount }) => {
   return (
     <>
       {site.restrictions.map((restriction) => (
-        <RestrictionRow key={restriction.field} restriction={restriction} />
+        <RestrictionRow key={restriction.field} restriction={restriction} isCompact={isCompact} />
       ))}
-      {namedEntries.map(({ id: entryId, tradeName }) => (
-        <Button
-          key={entryId}
-          variant='outlined'
-          isCompact
-          icon={PencilLine}
-          label={t('logbook_unknown_record', { tradeName })}
-          onPress={() => navigation.navigate('IntervalsForm', { entryId })}
-          testID='RecordIntervalsButton'
-        />
+      {namedEntries.map((entry) => (
+        <UnknownProductRow key={entry.id} entry={entry} />
       ))}
       {otherCount > 0 && (
         <AppText color='muted'>{t('logbook_unknown_more', { count: otherCount })}</AppText>
