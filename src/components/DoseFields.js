@@ -93,8 +93,9 @@ const DoseFields = ({ form, onTreatedUnitChange, children }) => {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: 10 },
-  number: { flexGrow: 1, flexBasis: '40%' },
-  unit: { minWidth: '48.5%' },
+  // The number takes the spare width, unless large text wraps the unit to its own line.
+  number: { flexGrow: 100, flexBasis: '40%' },
+  unit: { flexGrow: 1, minWidth: '48.5%' },
 });
 
 export default DoseFields;

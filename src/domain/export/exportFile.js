@@ -2,7 +2,7 @@ import { splitWords } from '../text.js';
 
 export const MIME_TYPES = { pdf: 'application/pdf', csv: 'text/csv' };
 
-/** About 130 pages. On Android the PDF library abandons a conversion after 30 seconds. */
+/** About 150 pages. On Android the PDF library abandons a conversion after 30 seconds. */
 export const MAX_PDF_ENTRY_COUNT = 1000;
 
 const MAX_CLIENT_NAME_LENGTH = 40;

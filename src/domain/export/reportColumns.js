@@ -15,13 +15,16 @@ import { formatToxicity, getIntervalLabelText, joinPresent } from './entryText.j
  *   text. Empty lines are omitted.
  */
 
-/** A time before any entry, at which every interval still has its end ahead. */
-const EPOCH = new Date(0);
+/** The earliest valid Date, at which every interval still has its end ahead. */
+const MIN_DATE = new Date(-8.64e15);
 
 const addLabel = (label, value) => value && `${label}: ${value}`;
 
 const listIntervalLines = (entry, { t, formatDateTime }) => {
-  const { restrictions } = getSiteStatus({ datedEntries: [entry], undatedEntries: [entry] }, EPOCH);
+  const { restrictions } = getSiteStatus(
+    { datedEntries: [entry], undatedEntries: [entry] },
+    MIN_DATE,
+  );
   const lines = listIntervalFields(entry).map((field) => {
     const { endsAt, hasUnknown } = restrictions.find((item) => item.field === field) ?? {};
     const endKey = hasUnknown ? 'report_until_at_least' : 'report_until';

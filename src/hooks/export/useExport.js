@@ -1,15 +1,21 @@
 import { keepPreviousData, useMutation } from '@tanstack/react-query';
-import { getExportSummary } from '../../services/export/exportEntries.js';
+import { countExportEntries, getFullRange } from '../../services/export/exportEntries.js';
 import { createExportFile } from '../../services/export/createExportFile.js';
 import { useLogbookQuery } from '../logbook/logbookQueries.js';
 import { useAppContext } from '../useAppContext.js';
 import { useTranslation } from '../useTranslation.js';
 
-/** Queries `getExportSummary`. The previous result is placeholder data while `filter` changes. */
-export const useExportSummary = (filter) =>
-  useLogbookQuery(['exportSummary', filter], ({ userDb }) => getExportSummary(userDb, filter), {
+/** Queries `countExportEntries`. The previous result is placeholder data while `filter` changes. */
+export const useExportCount = (filter) =>
+  useLogbookQuery(['exportCount', filter], ({ userDb }) => countExportEntries(userDb, filter), {
     enabled: Boolean(filter.clientId),
     placeholderData: keepPreviousData,
+  });
+
+/** Queries `getFullRange`. */
+export const useFullRange = (clientId) =>
+  useLogbookQuery(['fullRange', clientId], ({ userDb }) => getFullRange(userDb, clientId), {
+    enabled: Boolean(clientId),
   });
 
 /** Returns the `createExportFile` mutation, in the current language. The caller shows its error. */

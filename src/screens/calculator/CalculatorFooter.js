@@ -10,12 +10,14 @@ import { formatNumber } from '../../domain/numbers.js';
 import { useCalculatorInputs } from '../../hooks/calculator/useCalculatorInputs.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 
+const preventLineBreak = (text) => text.replace(' ', '\u00a0');
+
 const describeLoads = ({ count, product, waterL }, t) =>
   t('calculator_load_summary', {
     count: Number(count),
     countText: formatNumber(count),
-    product: formatAmount(product),
-    water: formatLitres(waterL),
+    product: preventLineBreak(formatAmount(product)),
+    water: preventLineBreak(formatLitres(waterL)),
   });
 
 /** The total, the loads, the range warning and the main action, pinned above the keyboard. */

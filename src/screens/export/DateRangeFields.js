@@ -1,11 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import findKey from 'lodash-es/findKey.js';
 import ChipGroup from '../../components/ChipGroup.js';
 import DateField from '../../components/DateField.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 
-/** The two days of `range` (`{startDate, endDate}`), and a chip for each of `shortcutRanges`. */
-const DateRangeFields = ({ range, shortcutRanges, onChange }) => {
+/** The first and last day of an export, and its shortcuts. Props come from `useExportRange`. */
+const DateRangeFields = ({ range, shortcut, shortcuts, setRange, setShortcut }) => {
   const { t } = useTranslation();
   return (
     <>
@@ -13,26 +12,26 @@ const DateRangeFields = ({ range, shortcutRanges, onChange }) => {
         <DateField
           label={t('export_start_date')}
           value={range.startDate}
-          onChange={(startDate) => onChange({ ...range, startDate })}
+          onChange={(startDate) => setRange({ ...range, startDate })}
           style={styles.field}
           testID='ExportStartDateField'
         />
         <DateField
           label={t('export_end_date')}
           value={range.endDate}
-          onChange={(endDate) => onChange({ ...range, endDate })}
+          onChange={(endDate) => setRange({ ...range, endDate })}
           style={styles.field}
           testID='ExportEndDateField'
         />
       </View>
       <ChipGroup
         label={t('export_range')}
-        options={Object.keys(shortcutRanges).map((name) => ({
+        options={shortcuts.map((name) => ({
           value: name,
           label: t(`export_range_${name}`),
         }))}
-        value={findKey(shortcutRanges, range)}
-        onChange={(name) => onChange(shortcutRanges[name])}
+        value={shortcut}
+        onChange={setShortcut}
       />
     </>
   );

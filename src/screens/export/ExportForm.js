@@ -15,15 +15,10 @@ import ScreenHeader from '../../components/ScreenHeader.js';
 import ScrollBody from '../../components/ScrollBody.js';
 import SectionStrip from '../../components/SectionStrip.js';
 import SelectField from '../../components/SelectField.js';
-import { getShortcutRanges } from '../../domain/export/dateRanges.js';
 import { findExportProblem, MAX_PDF_ENTRY_COUNT } from '../../domain/export/exportFile.js';
 import { formatNumber } from '../../domain/numbers.js';
-import {
-  useCreateExportFile,
-  useExportSummary,
-  useShareFile,
-} from '../../hooks/export/useExport.js';
-import { useAppContext } from '../../hooks/useAppContext.js';
+import { useCreateExportFile, useExportCount, useShareFile } from '../../hooks/export/useExport.js';
+import { useExportRange } from '../../hooks/export/useExportRange.js';
 import { useStyles } from '../../hooks/useTheme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import DateRangeFields from './DateRangeFields.js';
@@ -34,21 +29,19 @@ const FORMAT_ICONS = { pdf: FileText, csv: FileSpreadsheet };
 const ExportForm = ({ clients, initialClientId }) => {
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
-  const { clock } = useAppContext();
   const { t } = useTranslation();
-  const shortcutRanges = getShortcutRanges(clock.now());
   const [selectedClientId, setSelectedClientId] = useState(initialClientId);
-  const [range, setRange] = useState(shortcutRanges.thisMonth);
   const [format, setFormat] = useState('pdf');
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   const client =
     clients.length === 1 ? clients[0] : clients.find(({ id }) => id === selectedClientId);
-  const filter = { clientId: client?.id, ...range };
-  const { data: summary } = useExportSummary(filter);
+  const rangeState = useExportRange(client?.id);
+  const filter = { clientId: client?.id, ...rangeState.range };
+  const { data: entryCount } = useExportCount(filter);
   const fileMutation = useCreateExportFile();
   const shareMutation = useShareFile();
-  const problem = findExportProblem({ ...range, format, entryCount: summary?.entryCount });
+  const problem = findExportProblem({ ...filter, format, entryCount });
 
   const openFile = (file) => {
     if (format === 'pdf') navigation.navigate('ReportPreview', { file });
@@ -80,9 +73,9 @@ const ExportForm = ({ clients, initialClientId }) => {
             message={t(`export_${problem}_message`)}
           />
         )}
-        {!problem && summary && (
+        {!problem && entryCount > 0 && (
           <AppText variant='row' style={styles.count}>
-            {t('export_entry_count', { count: summary.entryCount })}
+            {t('export_entry_count', { count: entryCount })}
           </AppText>
         )}
       </View>
@@ -109,14 +102,7 @@ const ExportForm = ({ clients, initialClientId }) => {
           onPress={() => setIsPickerOpen(true)}
           testID='ExportClientField'
         />
-        <DateRangeFields
-          range={range}
-          shortcutRanges={{
-            ...shortcutRanges,
-            ...(summary?.fullRange && { all: summary.fullRange }),
-          }}
-          onChange={setRange}
-        />
+        <DateRangeFields {...rangeState} />
         <View style={styles.formats}>
           <SectionStrip title={t('export_format')} />
           <View role='radiogroup' aria-label={t('export_format')}>

@@ -6,7 +6,7 @@ import {
 } from '../../domain/export/exportFile.js';
 import { buildReportHtml } from '../../domain/export/report.js';
 import { getClient } from '../logbook/clients.js';
-import { getExportSummary, readEntryBatches } from './exportEntries.js';
+import { countExportEntries, readEntryBatches } from './exportEntries.js';
 
 const writeCsv = async ({ userDb, files }, { filter, fileName }, { t }) => {
   const path = files.getCachePath(fileName);
@@ -34,7 +34,7 @@ const WRITERS = { csv: writeCsv, pdf: writePdf };
  * @returns {Promise<{path: string, mimeType: string, title: string}>} The argument of `shareFile`.
  */
 export const createExportFile = async (context, { format, ...filter }, translator) => {
-  const { entryCount } = await getExportSummary(context.userDb, filter);
+  const entryCount = await countExportEntries(context.userDb, filter);
   const problem = findExportProblem({ ...filter, format, entryCount });
   if (problem) throw new RangeError(`Export refused: ${problem} (entryCount ${entryCount})`);
 

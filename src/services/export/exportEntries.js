@@ -21,18 +21,21 @@ const ORDER_SQL =
 
 const toFilterParams = ({ clientId, startDate, endDate }) => [clientId, startDate, endDate];
 
-/**
- * Returns the `entryCount` of an `ExportFilter`, and `fullRange`: the `{startDate, endDate}` that
- * covers all of the client's entries, or null when there are none.
- */
-export const getExportSummary = async (userDb, filter) => {
-  const { entryCount, startDate, endDate } = await userDb.queryOne(
-    `SELECT (SELECT count(*) ${FILTER_SQL}) AS entryCount,
-      (SELECT min(date) FROM logEntries WHERE clientId = ?) AS startDate,
+/** Counts the entries of an `ExportFilter`. */
+export const countExportEntries = async (userDb, filter) => {
+  const sql = `SELECT count(*) AS entryCount ${FILTER_SQL}`;
+  const { entryCount } = await userDb.queryOne(sql, toFilterParams(filter));
+  return entryCount;
+};
+
+/** Returns the `{startDate, endDate}` that covers all of a client's entries, or null without any. */
+export const getFullRange = async (userDb, clientId) => {
+  const range = await userDb.queryOne(
+    `SELECT (SELECT min(date) FROM logEntries WHERE clientId = ?) AS startDate,
       (SELECT max(date) FROM logEntries WHERE clientId = ?) AS endDate`,
-    [...toFilterParams(filter), filter.clientId, filter.clientId],
+    [clientId, clientId],
   );
-  return { entryCount, fullRange: startDate ? { startDate, endDate } : null };
+  return range.startDate ? range : null;
 };
 
 /**

@@ -4,7 +4,7 @@ import Papa from 'papaparse';
 import { MAX_PDF_ENTRY_COUNT } from '../../../src/domain/export/exportFile.js';
 import { createTranslator } from '../../../src/i18n/translator.js';
 import { createExportFile } from '../../../src/services/export/createExportFile.js';
-import { getExportSummary } from '../../../src/services/export/exportEntries.js';
+import { getFullRange } from '../../../src/services/export/exportEntries.js';
 import { buildClient, buildEntry, buildSite, insertLogbook } from '../../support/logbookFactory.js';
 import { createTestContext } from '../../support/testContext.js';
 
@@ -114,14 +114,14 @@ describe('PDF', () => {
   });
 });
 
-test("the summary counts the range and spans all of the client's entries", async () => {
+test("the full range spans all of the client's entries", async () => {
   const { userDb } = await createLogbookContext([
     { date: '2025-03-01' },
     {},
     { clientId: 'client-2', date: '2020-01-01' },
   ]);
-  expect(await getExportSummary(userDb, JANUARY_FILTER)).toEqual({
-    entryCount: 1,
-    fullRange: { startDate: '2025-03-01', endDate: '2027-01-05' },
+  expect(await getFullRange(userDb, 'client-1')).toEqual({
+    startDate: '2025-03-01',
+    endDate: '2027-01-05',
   });
 });

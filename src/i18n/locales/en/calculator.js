@@ -42,7 +42,7 @@ export default {
   calculator_choose_use: 'Choose a use to see its dose, or type the one on the container.',
   calculator_no_label_dose: 'It is not in the catalog. Type the one on the container.',
   calculator_unparsed_dose:
-    'This dose cannot be filled in for you. Type the one for this application.',
+    'This dose cannot be filled in for you. Type the one for this application and choose its unit.',
   calculator_water_choice: 'How it is applied',
   calculator_with_water: 'With water',
   calculator_no_water: 'No water',

@@ -41,7 +41,8 @@ export default {
   calculator_label_dose_dated: 'Dosis según la ficha (%{date})',
   calculator_choose_use: 'Elige un uso para ver su dosis, o escribe la del envase.',
   calculator_no_label_dose: 'No la tenemos en el catálogo. Escribe la que indica el envase.',
-  calculator_unparsed_dose: 'Esta dosis no se puede llenar sola. Escribe la de esta aplicación.',
+  calculator_unparsed_dose:
+    'Esta dosis no se puede llenar sola. Escribe la de esta aplicación y elige su unidad.',
   calculator_water_choice: 'Forma de aplicación',
   calculator_with_water: 'Con agua',
   calculator_no_water: 'Sin agua',
