@@ -23,23 +23,37 @@ const storeDatabaseFile = ({ name, base64 }) =>
     };
   });
 
+/** Replaces the open preview's user database file with `bytes`, and reloads it on the Logbook tab. */
+export const installUserDatabase = async (page, bytes) => {
+  const { origin } = new URL(page.url());
+  // The app is closed first, because a running one can overwrite the file.
+  await page.route(`${origin}/blank`, (route) =>
+    route.fulfill({ contentType: 'text/html', body: '' }),
+  );
+  await page.goto(`${origin}/blank`);
+  const base64 = bytes.toString('base64');
+  await page.evaluate(storeDatabaseFile, { name: USER_DATABASE_NAME, base64 });
+  await page.goto(`${origin}/logbook`);
+};
+
 /** Replaces the open preview's user data with `logbook`, and reloads it on the Logbook tab. */
 export const installLogbook = async (page, logbook) => {
   const directory = createTempDirectory();
   const userDb = await openUserDatabase(createNodeSqlite({ directory }));
   await insertLogbook(userDb, logbook);
   await userDb.close();
-  const base64 = fs.readFileSync(path.join(directory, USER_DATABASE_NAME), 'base64');
+  const bytes = fs.readFileSync(path.join(directory, USER_DATABASE_NAME));
   removeDirectory(directory);
-  await page.evaluate(storeDatabaseFile, { name: USER_DATABASE_NAME, base64 });
-  await page.goto(new URL('/logbook', page.url()).href);
+  await installUserDatabase(page, bytes);
   await locate(page, 'SitePreviewList').waitFor();
 };
 
-/** Presses Save and waits for the screen `nextTestID`. */
+/** Presses Save and waits until the screen `nextTestID` has replaced the form. */
 export const saveForm = async (page, nextTestID) => {
-  await locate(page, 'SaveButton').last().click();
-  await locate(page, nextTestID).waitFor();
+  const saveButton = await locate(page, 'SaveButton').last().elementHandle();
+  await saveButton.click();
+  await saveButton.waitForElementState('hidden');
+  await locate(page, nextTestID).last().waitFor();
 };
 
 /** Adds a client from the Logbook tab, which opens it. */
@@ -50,7 +64,7 @@ export const addClient = async (page, name) => {
 };
 
 const searchPicker = async (page, fieldTestID, query) => {
-  await locate(page, fieldTestID).click();
+  await locate(page, 'EntryForm').getByTestId(fieldTestID).click();
   await locate(page, 'SheetSearchInput').fill(query);
 };
 

@@ -1,0 +1,189 @@
+import {
+  getCropChanges,
+  getProductChanges,
+  getSiteChanges,
+  getUseChanges,
+} from '../../../src/domain/logbook/formChanges.js';
+import {
+  getNewEntryValues,
+  getRepeatEntryValues,
+} from '../../../src/domain/logbook/initialFormValues.js';
+import {
+  findLabelUse,
+  inferTreatmentKind,
+  readLabelIntervals,
+} from '../../../src/domain/logbook/labelFacts.js';
+import { buildEntry } from '../../support/logbookFactory.js';
+
+const today = '2027-01-20';
+
+const buildUse = (columns) => ({
+  id: 'use-1',
+  cropId: 'maiz',
+  cropName: 'Maíz',
+  cropKind: 'plant',
+  pestName: 'Plaga ficticia',
+  doseText: '1-2 L/ha',
+  doseBasis: 'hectare',
+  doseMin: '1',
+  doseMax: '2',
+  doseAmountUnit: 'L',
+  doseBasisQuantity: '1',
+  method: 'Foliar',
+  preHarvestDays: '7',
+  ...columns,
+});
+
+const buildProduct = (columns) => ({
+  id: 'ficticio-a',
+  tradeName: 'Ficticio A',
+  registrationNo: 'FICTICIO-1',
+  reentryHours: '12',
+  scopes: ['agricultural'],
+  ingredients: [],
+  groups: [{ scheme: 'IRAC', code: '1A', rotationKey: 'IRAC 1' }],
+  uses: [],
+  ...columns,
+});
+
+const uses = [
+  buildUse(),
+  buildUse({ id: 'use-2', pestName: 'Otra plaga', preHarvestDays: '21' }),
+  buildUse({ id: 'use-3', cropId: 'sorgo', cropName: 'Sorgo', preHarvestDays: '30' }),
+];
+const product = buildProduct({ uses });
+const otherProduct = buildProduct({
+  id: 'ficticio-b',
+  tradeName: 'Ficticio B',
+  reentryHours: null,
+});
+const values = getNewEntryValues({ today, product, useId: 'use-1' });
+
+describe('changing the product', () => {
+  test("drops the previous label's intervals, dose and method", () => {
+    expect(getProductChanges(values, { product: otherProduct })).toMatchObject({
+      tradeName: 'Ficticio B',
+      reentryHours: '',
+      preHarvestDays: '',
+      dose: '',
+      method: '',
+    });
+  });
+
+  test('keeps a dose that the user typed', () => {
+    expect(getProductChanges({ ...values, dose: '1.8' }, { product: otherProduct }).dose).toBe(
+      '1.8',
+    );
+  });
+
+  test('to a typed name drops the snapshot', () => {
+    expect(getProductChanges(values, { product: null, typedName: 'Jabón' })).toMatchObject({
+      tradeName: 'Jabón',
+      productId: '',
+      registrationNo: '',
+      rotationKeys: '',
+    });
+  });
+
+  test('to the same product changes nothing', () => {
+    expect(getProductChanges(values, { product })).toEqual({});
+  });
+});
+
+describe('changing the crop', () => {
+  test.each([
+    ['sorgo', '30'],
+    ['papa', ''],
+  ])('to %s gives the pre-harvest interval %j', (id, expectedDays) => {
+    expect(getCropChanges(values, { product, crop: { id } }).preHarvestDays).toBe(expectedDays);
+  });
+
+  test('keeps a typed re-entry interval that the catalog lacks', () => {
+    const changes = getCropChanges(
+      { ...values, reentryHours: '48' },
+      { product: otherProduct, crop: { id: 'papa' } },
+    );
+    expect(changes.reentryHours).toBe('48');
+  });
+});
+
+describe('picking a use', () => {
+  test("takes that use's interval", () => {
+    expect(getUseChanges(values, { product, use: uses[1] }).preHarvestDays).toBe('21');
+  });
+
+  test("keeps a typed interval when the label's does not change", () => {
+    const changes = getUseChanges({ ...values, preHarvestDays: '10' }, { product, use: uses[0] });
+    expect(changes).not.toHaveProperty('preHarvestDays');
+  });
+
+  test('never pre-fills a dose that was not parsed', () => {
+    expect(getUseChanges(values, { product, use: buildUse({ doseBasis: 'other' }) }).dose).toBe('');
+  });
+
+  test('never reads hectares as a number of animals', () => {
+    const use = buildUse({ cropKind: 'animal', doseBasis: 'liveWeight', doseBasisQuantity: '50' });
+    const changes = getUseChanges({ ...values, treatedQuantity: '4' }, { product, use });
+    expect(changes).toMatchObject({ treatedQuantity: '', treatedUnit: 'head' });
+  });
+});
+
+describe('picking a site', () => {
+  const site = { id: 'site-1', areaHa: '4' };
+
+  test('fills an empty area', () => {
+    expect(getSiteChanges(values, site)).toEqual({ siteId: 'site-1', treatedQuantity: '4' });
+  });
+
+  test.each([{ treatedQuantity: '2' }, { treatedUnit: 'head' }])('leaves %j alone', (changes) => {
+    expect(getSiteChanges({ ...values, ...changes }, site)).toEqual({ siteId: 'site-1' });
+  });
+});
+
+describe('repeating an entry', () => {
+  const entry = buildEntry({ endTime: '10:00', weather: 'Nublado', preHarvestDays: '14' });
+  const repeatValues = getRepeatEntryValues(entry, { today, product: null });
+
+  test("starts today, without the earlier day's end time or weather", () => {
+    expect(repeatValues).toMatchObject({ date: today, endTime: '', weather: '', dose: '1.5' });
+  });
+
+  test('keeps an interval that the catalog does not give', () => {
+    expect(repeatValues.preHarvestDays).toBe('14');
+  });
+
+  test('never carries its dose to another product', () => {
+    expect(getProductChanges(repeatValues, { product }).dose).toBe('');
+  });
+});
+
+describe('label facts', () => {
+  test.each([
+    [['7', '21', '100'], '100'],
+    [['noLimit', '0'], '0'],
+    [['28', 'never'], 'never'],
+    [['7', null], null],
+  ])('uses with the intervals %j count as %j', (intervals, expected) => {
+    const cropUses = intervals.map((preHarvestDays) => buildUse({ preHarvestDays }));
+    expect(readLabelIntervals(product, cropUses).preHarvestDays).toBe(expected);
+  });
+
+  test.each([
+    ['Otra plaga', uses[1]],
+    ['', null],
+  ])(
+    'the label dose for the pest %j is shown only when one use applies',
+    (pestText, expectedUse) => {
+      expect(findLabelUse(product, { cropId: 'maiz', pestText })).toBe(expectedUse);
+    },
+  );
+
+  test.each([
+    ['urban', null, 'premises'],
+    ['livestock', null, 'animals'],
+    ['agricultural', { kind: 'site' }, 'crop'],
+    ['urban', { kind: 'plant' }, 'crop'],
+  ])('scope %s with the crop %j is a %s treatment', (scope, crop, expectedKind) => {
+    expect(inferTreatmentKind(buildProduct({ scopes: [scope] }), crop)).toBe(expectedKind);
+  });
+});
