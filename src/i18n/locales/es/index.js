@@ -11,6 +11,7 @@ import exportStrings from './export.js';
 import backupStrings from './backup.js';
 import updateStrings from './update.js';
 import menuStrings from './menu.js';
+import manualStrings from './manual.js';
 
 export default {
   ...commonStrings,
@@ -26,4 +27,5 @@ export default {
   ...backupStrings,
   ...updateStrings,
   ...menuStrings,
+  ...manualStrings,
 };
