@@ -1,4 +1,4 @@
-import nativeProject from './test/native/jestProject.js';
+import { nativeProjects } from './test/native/jestProject.js';
 
 const createNodeProject = (name, options = {}) => ({
   displayName: name,
@@ -24,6 +24,6 @@ export default {
     createNodeProject('unit'),
     createNodeProject('integration', { globalSetup: '<rootDir>/test/support/setUpCatalog.js' }),
     createNodeProject('browser', { globalSetup: '<rootDir>/test/support/setUpPreview.js' }),
-    nativeProject,
+    ...nativeProjects,
   ],
 };

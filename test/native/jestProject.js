@@ -27,5 +27,3 @@ const createNativeProject = (platform) => ({
 });
 
 export const nativeProjects = ['android', 'ios'].map(createNativeProject);
-
-export default nativeProjects[1];
