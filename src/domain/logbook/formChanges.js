@@ -1,5 +1,6 @@
 import isEqual from 'lodash-es/isEqual.js';
 import mapValues from 'lodash-es/mapValues.js';
+import { EMPTY_DOSE_FIELDS } from '../dose/doseFields.js';
 import { getLabelPrefill } from '../dose/labelDose.js';
 import { getTreatedUnits } from '../dose/units.js';
 import {
@@ -9,12 +10,28 @@ import {
   toProductSnapshot,
 } from './labelFacts.js';
 
+const ANIMAL_UNITS = { doseUnit: 'mL/head', treatedUnit: 'head' };
+const TREATMENT_KINDS_BY_UNIT = { ha: 'crop', m2: 'premises', head: 'animals' };
+
 /** Converts entry columns to form values, in which an absent value is the empty string. */
 export const toFormValues = (columns) => mapValues(columns, (value) => value ?? '');
 
 /** Returns the catalog's interval values for the crop, pest and use in `values`. */
 export const readIntervalValues = (product, values) =>
   toFormValues(readLabelIntervals(product, listMatchingUses(product, values)));
+
+/** Returns the form changes for a new treatment kind. An empty dose takes units that suit the kind. */
+export const getTreatmentKindChanges = ({ dose, treatedUnit }, treatmentKind) => {
+  const isAnimals = treatmentKind === 'animals';
+  if (dose !== '' || isAnimals === (treatedUnit === 'head')) return { treatmentKind };
+  return { treatmentKind, ...EMPTY_DOSE_FIELDS, ...(isAnimals && ANIMAL_UNITS) };
+};
+
+/** Returns the form changes that keep the treatment kind in agreement with a new treated unit. */
+export const getTreatedUnitChanges = ({ treatmentKind, treatedUnit }) =>
+  treatedUnit === 'head' || treatmentKind === 'animals'
+    ? { treatmentKind: TREATMENT_KINDS_BY_UNIT[treatedUnit] }
+    : {};
 
 /** Drops the selected use, and a pre-filled dose and method unless the user has typed over them. */
 const clearUse = ({ dose, method, prefilled }) => ({
@@ -24,6 +41,13 @@ const clearUse = ({ dose, method, prefilled }) => ({
   method: method === prefilled?.method ? '' : method,
 });
 
+/** Returns the form changes that a new product and a new crop have in common. */
+const getSelectionChanges = (values, product, crop) => {
+  const changes = clearUse(values);
+  const treatmentKind = inferTreatmentKind(product, crop) ?? values.treatmentKind;
+  return { ...changes, ...getTreatmentKindChanges({ ...values, ...changes }, treatmentKind) };
+};
+
 /** Returns the form changes for a new product: a catalog `product`, or else `typedName`. */
 export const getProductChanges = (values, { product, crop, typedName }) => {
   if (product ? product.id === values.productId : typedName === values.tradeName) return {};
@@ -32,9 +56,8 @@ export const getProductChanges = (values, { product, crop, typedName }) => {
   );
   return {
     ...toFormValues(snapshot),
-    ...clearUse(values),
+    ...getSelectionChanges(values, product, crop),
     ...readIntervalValues(product, { cropId: values.cropId }),
-    treatmentKind: inferTreatmentKind(product, crop) ?? values.treatmentKind,
   };
 };
 
@@ -45,13 +68,12 @@ export const getCropChanges = (values, { product, crop, typedName = '' }) => {
   const intervals = readIntervalValues(product, { cropId });
   return {
     ...(product && toFormValues(toProductSnapshot(product))),
-    ...clearUse(values),
+    ...getSelectionChanges(values, product, crop),
     ...intervals,
     // Re-entry does not depend on the crop, so one typed from the container stays valid.
     reentryHours: intervals.reentryHours || values.reentryHours,
     cropId,
     cropText: crop?.name ?? typedName,
-    treatmentKind: inferTreatmentKind(product, crop) ?? values.treatmentKind,
   };
 };
 
@@ -93,9 +115,3 @@ export const getSiteChanges = ({ treatedQuantity, treatedUnit }, site) => {
   const fillsArea = treatedQuantity === '' && treatedUnit === 'ha' && site?.areaHa;
   return { siteId: site?.id ?? '', ...(fillsArea && { treatedQuantity: site.areaHa }) };
 };
-
-/** Returns the form changes for a new treatment kind. Animals start with a dose per head. */
-export const getTreatmentKindChanges = ({ dose, treatedUnit }, treatmentKind) =>
-  treatmentKind === 'animals' && dose === '' && treatedUnit !== 'head'
-    ? { treatmentKind, doseUnit: 'mL/head', treatedUnit: 'head', treatedQuantity: '' }
-    : { treatmentKind };

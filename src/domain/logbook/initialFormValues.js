@@ -6,6 +6,7 @@ import { getInitialAmountInputs, getTotalState } from './formAmounts.js';
 import {
   getProductChanges,
   getSiteChanges,
+  getTreatedUnitChanges,
   getUseChanges,
   readIntervalValues,
   toFormValues,
@@ -40,7 +41,7 @@ export const getNewEntryValues = ({ today, clientId, site, product, useId, draft
   if (product) Object.assign(values, getProductChanges(values, { product }));
   if (use) Object.assign(values, getUseChanges(values, { product, use }));
   Object.assign(values, toFormValues(draft));
-  if (values.treatedUnit === 'head') values.treatmentKind = 'animals';
+  Object.assign(values, getTreatedUnitChanges(values));
   return completeAmounts({ ...values, ...getSiteChanges(values, site) });
 };
 

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import Repeat from 'lucide-react-native/icons/repeat';
 import AppText from '../../components/AppText.js';
@@ -8,13 +8,13 @@ import QueryBoundary from '../../components/QueryBoundary.js';
 import Screen from '../../components/Screen.js';
 import ScreenHeader from '../../components/ScreenHeader.js';
 import ScrollBody from '../../components/ScrollBody.js';
-import ToxicBadge from '../../components/ToxicBadge.js';
 import { joinParts } from '../../domain/product/formatProduct.js';
 import { useDeleteEntry, useEntry } from '../../hooks/logbook/useEntries.js';
 import { useSiteStatus } from '../../hooks/logbook/useSites.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import CatalogStatusText from './CatalogStatusText.js';
 import EntryFacts from './EntryFacts.js';
+import EntryTitle from './EntryTitle.js';
 import RecordActions from './RecordActions.js';
 import RecordBoundary from './RecordBoundary.js';
 import RepeatedGroupNotice from './RepeatedGroupNotice.js';
@@ -58,14 +58,7 @@ const EntryDetail = ({ entry }) => {
       />
       <ScrollBody>
         <View>
-          <View style={styles.titleRow}>
-            <AppText variant='title' font='bold' role='heading' style={styles.title}>
-              {tradeName}
-            </AppText>
-            {entry.toxCategory && (
-              <ToxicBadge toxCategory={entry.toxCategory} style={styles.badge} />
-            )}
-          </View>
+          <EntryTitle entry={entry} variant='title' font='bold' role='heading' />
           <AppText color='muted'>{joinParts([date, entry.endTime, entry.cropText])}</AppText>
           <CatalogStatusText entry={entry} />
         </View>
@@ -102,11 +95,5 @@ const EntryDetail = ({ entry }) => {
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  titleRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10 },
-  title: { flexShrink: 1 },
-  badge: { alignSelf: 'center' },
-});
 
 export default EntryDetailScreen;

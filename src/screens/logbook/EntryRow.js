@@ -1,32 +1,33 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import AppText from '../../components/AppText.js';
-import ListRow from '../../components/ListRow.js';
-import ToxicBadge from '../../components/ToxicBadge.js';
+import Touchable from '../../components/Touchable.js';
 import { formatAmount } from '../../domain/dose/amounts.js';
 import { formatDose, formatTreatedQuantity } from '../../domain/dose/units.js';
 import { listUnknownFields } from '../../domain/logbook/intervals.js';
 import { joinParts } from '../../domain/product/formatProduct.js';
+import { useStyles } from '../../hooks/useTheme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import CatalogStatusText from './CatalogStatusText.js';
+import EntryTitle from './EntryTitle.js';
 
 /** An entry in a list: product, when and where, and the amounts. */
 const EntryRow = ({ entry }) => {
   const navigation = useNavigation();
+  const styles = useStyles(createStyles);
   const { t, formatDate } = useTranslation();
   const siteName = entry.siteName ?? t('logbook_no_site');
   const total = formatAmount({ value: entry.totalProduct, unit: entry.totalUnit });
   return (
-    <ListRow
-      title={entry.tradeName}
-      subtitle={joinParts([formatDate(entry.date), siteName, entry.cropText])}
-      trailing={
-        entry.toxCategory && <ToxicBadge toxCategory={entry.toxCategory} style={styles.badge} />
-      }
+    <Touchable
+      style={styles.row}
       onPress={() => navigation.navigate('EntryDetail', { entryId: entry.id })}
       testID='EntryRow'
     >
+      <EntryTitle entry={entry} variant='row' />
+      <AppText color='muted'>
+        {joinParts([formatDate(entry.date), siteName, entry.cropText])}
+      </AppText>
       <AppText>{joinParts([formatDose(entry, t), formatTreatedQuantity(entry, t), total])}</AppText>
       <CatalogStatusText entry={entry} />
       {listUnknownFields(entry).length > 0 && (
@@ -34,12 +35,18 @@ const EntryRow = ({ entry }) => {
           {t('logbook_entry_unknown')}
         </AppText>
       )}
-    </ListRow>
+    </Touchable>
   );
 };
 
-const styles = StyleSheet.create({
-  badge: { maxWidth: '40%' },
+const createStyles = (theme) => ({
+  row: {
+    gap: 2,
+    paddingHorizontal: theme.gutter,
+    paddingVertical: 12,
+    borderBottomWidth: 1,
+    borderBottomColor: theme.colors.divider,
+  },
 });
 
 export default memo(EntryRow);

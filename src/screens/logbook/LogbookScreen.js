@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { FlashList } from '@shopify/flash-list';
 import countBy from 'lodash-es/countBy.js';
 import DatabaseBackup from 'lucide-react-native/icons/database-backup';
@@ -11,6 +12,7 @@ import FloatingButton from '../../components/FloatingButton.js';
 import IconButton from '../../components/IconButton.js';
 import QueryBoundary from '../../components/QueryBoundary.js';
 import Screen from '../../components/Screen.js';
+import ScrollBody from '../../components/ScrollBody.js';
 import SearchField from '../../components/SearchField.js';
 import SectionStrip from '../../components/SectionStrip.js';
 import TabHeader from '../../components/TabHeader.js';
@@ -62,13 +64,15 @@ const LogbookScreen = ({ navigation }) => {
 
   const renderClients = (clients) =>
     clients.length === 0 ? (
-      <EmptyState
-        icon={NotebookPen}
-        title={t('logbook_empty_title')}
-        message={t('logbook_empty_message')}
-      >
-        <Button icon={Plus} {...addButtonProps} />
-      </EmptyState>
+      <ScrollBody contentContainerStyle={styles.emptyContent}>
+        <EmptyState
+          icon={NotebookPen}
+          title={t('logbook_empty_title')}
+          message={t('logbook_empty_message')}
+        >
+          <Button icon={Plus} {...addButtonProps} />
+        </EmptyState>
+      </ScrollBody>
     ) : (
       <>
         <QueryBoundary query={statusQuery}>
@@ -122,5 +126,9 @@ const ClientList = ({ clients, sites, query }) => {
     />
   );
 };
+
+const styles = StyleSheet.create({
+  emptyContent: { flexGrow: 1 },
+});
 
 export default LogbookScreen;

@@ -128,6 +128,29 @@ describe('picking a use', () => {
   });
 });
 
+describe('treatment kind', () => {
+  const cattleProduct = buildProduct({ id: 'ficticio-c', scopes: ['livestock'] });
+  const cattleValues = getNewEntryValues({ today, product: cattleProduct });
+
+  test('a livestock product starts with a number of animals', () => {
+    expect(cattleValues).toMatchObject({ treatmentKind: 'animals', treatedUnit: 'head' });
+  });
+
+  test('changing to an agricultural product returns to hectares', () => {
+    expect(getProductChanges(cattleValues, { product })).toMatchObject({
+      treatmentKind: 'crop',
+      treatedUnit: 'ha',
+    });
+  });
+
+  test('a livestock product calculated on square metres treats premises', () => {
+    const draft = { dose: '10', doseUnit: 'mL/L', treatedUnit: 'm2' };
+    expect(getNewEntryValues({ today, product: cattleProduct, draft }).treatmentKind).toBe(
+      'premises',
+    );
+  });
+});
+
 describe('picking a site', () => {
   const site = { id: 'site-1', areaHa: '4' };
 

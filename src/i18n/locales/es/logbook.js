@@ -148,7 +148,7 @@ export default {
   logbook_state_unknown: 'Desconocido',
   logbook_check_label: 'Desconocido: revisa la etiqueta',
   logbook_state_permanent: 'No apta para consumo humano',
-  logbook_or_later: 'o después',
+  logbook_or_later: 'o\u00a0después',
   logbook_unknown_more: {
     one: 'Y 1 aplicación más por revisar',
     other: 'Y %{countText} aplicaciones más por revisar',

@@ -4,6 +4,7 @@ import DetailField from '../../../components/DetailField.js';
 import DoseFields from '../../../components/DoseFields.js';
 import DoseRangeNotice from '../../../components/DoseRangeNotice.js';
 import { AMOUNT_FIELDS, parseApplication } from '../../../domain/logbook/formAmounts.js';
+import { getTreatedUnitChanges } from '../../../domain/logbook/formChanges.js';
 import { findLabelUse } from '../../../domain/logbook/labelFacts.js';
 import { formatNumber } from '../../../domain/numbers.js';
 import { formatSheetDate, joinParts } from '../../../domain/product/formatProduct.js';
@@ -40,12 +41,7 @@ const AmountFields = ({ form, isStored }) => {
     values.treatedUnit === 'ha' &&
     application.treatedQuantity !== siteAreaHa;
 
-  const handleTreatedUnitChange = (treatedUnit) => {
-    if (treatedUnit === 'head') applyChanges(form, { treatmentKind: 'animals' });
-    else if (form.getValues('treatmentKind') === 'animals') {
-      applyChanges(form, { treatmentKind: treatedUnit === 'ha' ? 'crop' : 'premises' });
-    }
-  };
+  const handleTreatedUnitChange = () => applyChanges(form, getTreatedUnitChanges(form.getValues()));
 
   return (
     <>

@@ -31,7 +31,7 @@ const AuditSection = ({ control, isOpen, onToggle }) => {
       onToggle={onToggle}
       testID='AuditSection'
     >
-      <IntervalFields control={control} />
+      <IntervalFields key={values.treatmentKind} control={control} />
       <DateField
         mode='time'
         label={t('logbook_field_endTime')}

@@ -45,7 +45,7 @@ const TotalField = ({ form, values, isStored }) => {
           isRequired
           inputMode='decimal'
           onChangeText={() => overrideTotal()}
-          style={styles.field}
+          style={styles.number}
           testID='TotalInput'
         />
         <OptionField
@@ -53,7 +53,7 @@ const TotalField = ({ form, values, isStored }) => {
           options={unitOptions}
           value={values.totalUnit}
           onChange={(unit) => overrideTotal({ totalUnit: unit })}
-          style={styles.field}
+          style={styles.unit}
           testID='TotalUnitField'
         />
       </View>
@@ -81,7 +81,8 @@ const TotalField = ({ form, values, isStored }) => {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: 10 },
-  field: { flexGrow: 1, flexBasis: 130 },
+  number: { flexGrow: 1, flexBasis: 176 },
+  unit: { flexGrow: 1, minWidth: 90 },
 });
 
 export default TotalField;

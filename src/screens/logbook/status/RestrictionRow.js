@@ -39,7 +39,7 @@ const RestrictionRow = ({ restriction, isCompact }) => {
           </AppText>
           {!isCompact && Boolean(tradeName) && (
             <AppText color='muted' style={styles.text}>
-              {tradeName}
+              ({tradeName})
             </AppText>
           )}
         </View>
