@@ -3,7 +3,6 @@ import { memo, useDeferredValue, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ScrollBody from '../../components/ScrollBody.js';
 import { groupByCrop, selectCrop } from '../../domain/product/uses.js';
-import { useRecordRecentView } from '../../hooks/recents/useRecordRecentView.js';
 import CompositionSection from './CompositionSection.js';
 import ProductHeading from './ProductHeading.js';
 import ResidueSection from './residues/ResidueSection.js';
@@ -21,9 +20,8 @@ const ProductContent = ({ product, cropId, pestId, onNameHiddenChange }) => {
   const usesOffsetRef = useRef(0);
   const crops = useMemo(() => groupByCrop(product.uses), [product]);
   const crop = selectCrop(crops, { cropId, pestId });
-  // The sections below the doses render in a second, interruptible pass.
-  const isFirstRenderDone = useDeferredValue(true, false);
-  useRecordRecentView(product.id);
+  // Everything below the first dose renders in a second, interruptible pass.
+  const isFirstRender = useDeferredValue(false, true);
 
   const handleCropChange = (newCropId) => {
     navigation.setParams({ cropId: newCropId });
@@ -48,13 +46,14 @@ const ProductContent = ({ product, cropId, pestId, onNameHiddenChange }) => {
               crops={crops}
               crop={crop}
               pestId={pestId}
+              isFirstRender={isFirstRender}
               onCropChange={handleCropChange}
             />
           ) : (
             <NoUseTableSection product={product} crops={crops} cropId={cropId} />
           )}
         </View>
-        {isFirstRenderDone && (
+        {!isFirstRender && (
           <>
             <CompositionSection product={product} />
             <ResidueSection product={product} crop={product.hasUseTable || cropId ? crop : null} />

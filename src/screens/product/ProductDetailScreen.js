@@ -1,9 +1,10 @@
 import Scale from 'lucide-react-native/icons/scale';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import IconButton from '../../components/IconButton.js';
 import Screen from '../../components/Screen.js';
 import ScreenHeader from '../../components/ScreenHeader.js';
 import { useLocalizedProduct } from '../../hooks/product/useLocalizedProduct.js';
+import { useRecordRecentView } from '../../hooks/recents/useRecordRecentView.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import FavouriteButton from './FavouriteButton.js';
 import ProductBoundary from './ProductBoundary.js';
@@ -16,6 +17,8 @@ const ProductDetailScreen = ({ navigation, route }) => {
   const productQuery = useLocalizedProduct(productId);
   const product = productQuery.data;
   const [isNameHidden, setIsNameHidden] = useState(false);
+  // Deferred, so that the database write does not delay the first paint.
+  useRecordRecentView(useDeferredValue(product?.id, null));
 
   return (
     <Screen testID='ProductDetail'>

@@ -1,4 +1,5 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { memo } from 'react';
 import { View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Icon from '../../components/Icon.js';
@@ -78,4 +79,4 @@ const createStyles = (theme) => ({
   noticeText: { flex: 1 },
 });
 
-export default ProductHeading;
+export default memo(ProductHeading);

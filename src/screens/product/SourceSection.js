@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import DetailField from '../../components/DetailField.js';
 import Notice from '../../components/Notice.js';
 import { formatScopes } from '../../domain/product/formatProduct.js';
@@ -44,4 +45,4 @@ const SourceSection = ({ product }) => {
   );
 };
 
-export default SourceSection;
+export default memo(SourceSection);

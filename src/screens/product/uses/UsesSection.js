@@ -12,10 +12,11 @@ import DoseCard from './DoseCard.js';
 import OtherCrops from './OtherCrops.js';
 
 /** The use table, one crop at a time. `crop` is null when the requested crop is not on the sheet. */
-const UsesSection = ({ product, crops, crop, pestId, onCropChange }) => {
+const UsesSection = ({ product, crops, crop, pestId, isFirstRender, onCropChange }) => {
   const { t } = useTranslation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const uses = crop?.rows ?? [];
+  const doses = groupByDose(uses, pestId);
   const otherCrops = crops.filter((otherCrop) => otherCrop !== crop);
 
   const handleCropSelect = ({ id }) => {
@@ -48,10 +49,10 @@ const UsesSection = ({ product, crops, crop, pestId, onCropChange }) => {
       )}
       {!crop && <Notice kind='warning' message={t('product_crop_missing')} />}
       {hasConditionalDoses(uses) && <Notice message={t('product_conditional_doses')} />}
-      {groupByDose(uses, pestId).map((doseUses) => (
+      {(isFirstRender ? doses.slice(0, 1) : doses).map((doseUses) => (
         <DoseCard key={doseUses[0].id} product={product} uses={doseUses} pestId={pestId} />
       ))}
-      {otherCrops.length > 0 && (
+      {!isFirstRender && otherCrops.length > 0 && (
         <OtherCrops
           crops={otherCrops}
           pestId={pestId}
