@@ -57,6 +57,19 @@ const assertCellCounts = (rows, header, fileName) => {
   throw new SourceError({ fileName, rowNumber: row.rowNumber, reason });
 };
 
+/** Sorting a sheet together with its header moves data rows above it, where titles are ignored. */
+const assertNoDataAboveHeader = (titleRows, header, requiredIndexes, fileName) => {
+  const minFilledCount = Math.min(2, header.matchCount);
+  const row = titleRows.find(
+    ({ cells }) =>
+      cells.filter(hasText).length >= minFilledCount &&
+      requiredIndexes.every((index) => hasText(cells[index] ?? '')),
+  );
+  if (!row) return;
+  const reason = `the row looks like data, but the header is in row ${header.rowNumber}; move the header above it`;
+  throw new SourceError({ fileName, rowNumber: row.rowNumber, reason });
+};
+
 /**
  * Splits CSV text into the non-blank rows below its header.
  * @returns {{columnIndexes: Object<string, number>, rows: {cells: string[], rowNumber: number}[]}}
@@ -79,10 +92,15 @@ export const parseCsv = (fileText, fileName, columns) => {
     throw new SourceError({ fileName, rowNumber: errors[0].row + 1, reason });
   }
 
-  const rows = data
+  const filledRows = data
     .map((cells, rowIndex) => ({ cells, rowNumber: rowIndex + 1 }))
-    .slice(header.rowNumber)
     .filter(({ cells }) => cells.some(hasText));
+  const titleRows = filledRows.filter(({ rowNumber }) => rowNumber < header.rowNumber);
+  const rows = filledRows.filter(({ rowNumber }) => rowNumber > header.rowNumber);
+  const requiredIndexes = columnNames
+    .filter((name) => columns[name].isRequired)
+    .map((name) => columnIndexes[name]);
+  assertNoDataAboveHeader(titleRows, header, requiredIndexes, fileName);
   assertCellCounts(rows, header, fileName);
   return { columnIndexes, rows };
 };

@@ -98,6 +98,7 @@ describe('files', () => {
     ['an empty file', '', 'limits.csv: the file is empty'],
     ['a binary file', gzipSync(CSV_TEXT), 'limits.csv: the file is not text'],
     ['no header', 'a,1', 'no header with the columns crop_name, limit'],
+    ['data above the header', 'a,1\ncrop_name,limit\nz,2', 'row 1: the row looks like data'],
     ['a missing column', 'crop_name\na', 'row 1, column limit: the header lacks this column'],
     [
       'a repeated column',
@@ -135,6 +136,12 @@ describe('files', () => {
     ],
   ])('refuses %s', (_name, content, expectedMessage) => {
     expect(() => readContent(content)).toThrow(expectedMessage);
+  });
+
+  test('refuses any row above the header of a one-column table', () => {
+    const columns = { crop_name: COLUMNS.crop_name };
+
+    expect(() => readContent('a\ncrop_name\nz', columns)).toThrow('the row looks like data');
   });
 
   test('refuses a missing file', () => {
