@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { AppRegistry, Linking, NativeModules } from 'react-native';
 import '@shopify/flash-list/jestSetup.js';
+import { timeoutManager } from '@tanstack/react-query';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import Papa from 'papaparse';
 import { toLocalDate } from '../../src/domain/dates.js';
@@ -13,6 +14,14 @@ import { buildClient, buildEntry, insertLogbook } from '../support/logbookFactor
 const { RNShare, SystemSearch } = NativeModules;
 const TRADE_NAME = 'Faena Fuerte con Transorb 360';
 const WAIT_OPTIONS = { timeout: 90_000 };
+
+// React Query's garbage collection timers would keep the process alive for minutes.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout,
+  setInterval,
+  clearInterval,
+});
 
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
 require('../../index.js');
@@ -76,7 +85,7 @@ test('a link at cold start opens the product above Home', async () => {
   expect(await findElement('HomeScreen')).toBeOnTheScreen();
 });
 
-test('each indexed URL opens its product in the running app', async () => {
+test('an indexed URL opens its product in the running app', async () => {
   render(<Root />);
   const [items] = await waitForCall(SystemSearch.indexItems);
   for (const { url, title } of [items[0], items.at(-1)]) {
@@ -98,4 +107,17 @@ test('a viewed product becomes a launcher shortcut', async () => {
     () => expect(SystemSearch.setShortcuts).toHaveBeenLastCalledWith(expectedItems),
     WAIT_OPTIONS,
   );
+});
+
+test.each([
+  ['browse', 'BrowseScreen'],
+  ['filter', 'FilterScreen'],
+  ['favourites', 'Favourites'],
+  ['calculator', 'DoseInput'],
+  ['contact', 'Contact'],
+  ['product/unknown-id', 'ProductNotFound'],
+])('fitoteca://%s shows %s', async (path, testID) => {
+  Linking.getInitialURL.mockResolvedValueOnce(`fitoteca://${path}`);
+  render(<Root />);
+  expect(await findElement(testID)).toBeOnTheScreen();
 });
