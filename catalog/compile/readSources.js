@@ -126,6 +126,7 @@ export const SOURCE_TABLES = {
       name_es: required(text),
       kind: required(oneOf(PEST_KINDS)),
       synonyms: text,
+      animal_synonyms: text,
     },
   },
   formulations: {

@@ -1,7 +1,7 @@
 import capitalize from 'lodash-es/capitalize.js';
 import upperFirst from 'lodash-es/upperFirst.js';
 
-const LETTER_RUN = /\p{L}+(?:['’]\p{L})?/gu;
+const LETTER_RUN = /\p{L}+(?:['’]\p{L}+)?/gu;
 const VOWEL = /[aeiouyáéíóúäëïöü]/i;
 const CONCENTRATION_UNIT = /(?<!\p{L})g\/\s?(l|kg)(?!\p{L})/giu;
 const MAX_CODE_LENGTH = 2;

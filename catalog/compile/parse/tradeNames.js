@@ -1,6 +1,7 @@
 import { splitList } from '../sourceCells.js';
 
 const DECORATION = /[®™©*"“”°~]/g;
+const HALF_SPACED_HYPHEN = /(?<=\S)- | -(?=\S)/g;
 const HAS_ALPHANUMERIC = /[a-z\d]/i;
 
 /** Text in which a slash or a comma is part of one name. */
@@ -20,13 +21,14 @@ const PROTECTED_OR_SEPARATOR = new RegExp(
 /** A lower-case "y" between upper-case names. An upper-case one is a word of "CASA Y JARDIN". */
 const CONJUNCTION = /(?<=[A-Z\d%.]) y (?=[A-Z]{2})(?![^(]*\))/g;
 
-/** Removes trademark signs, quotation marks and repeated spaces from a trade name. */
+/** Removes trademark signs, quotation marks and stray spaces from a trade name. */
 export const cleanTradeName = (text) =>
   text
     .replace(/[®™](?=[\p{L}\d])/gu, ' ')
     .replace(DECORATION, '')
     .replace(/[–—_]/g, '-')
     .replace(/\s+/g, ' ')
+    .replace(HALF_SPACED_HYPHEN, '-')
     .replace(/^[\s'.-]+|[\s'-]+$/g, '')
     .replace(/(?<=\p{L}{2}|\d|\s)\.$/u, '')
     .trim();

@@ -1,6 +1,7 @@
+import { unifyRegistrationToxicity } from '../rules/toxicity.js';
 import { readSheets } from './readSheets.js';
 import { readListings } from './registryListings.js';
-import { buildRegistryRecords } from './registryRecords.js';
+import { buildRegistryRecords, splitByFormulation } from './registryRecords.js';
 import { createSheetJoiner } from './sheetJoin.js';
 import { buildSheetRecord } from './sheetRecords.js';
 
@@ -34,16 +35,18 @@ const buildSheetRecords = (sources, listings, registryRecords, vocabularies, rep
   });
 };
 
-/** Builds a record for each registration in force, then one for each manufacturer's sheet. */
+/** Builds the records of each registration in force, then one for each manufacturer's sheet. */
 export const buildRecords = (sources, vocabularies, report) => {
   const listings = readListings(sources.registry, vocabularies, report);
   const registryRecords = buildRegistryRecords(listings, vocabularies, report);
   const sheetRecords = buildSheetRecords(sources, listings, registryRecords, vocabularies, report);
 
-  const records = [...registryRecords, ...sheetRecords];
+  const records = unifyRegistrationToxicity([...registryRecords, ...sheetRecords]);
   for (const record of records.filter(({ toxicity }) => toxicity.toxNotice)) {
     const message = TOX_CONFLICT_MESSAGES[record.toxicity.toxNotice](record);
     report.addConflict(record.row, 'tox_category', message);
   }
-  return records;
+  return records.flatMap((record) =>
+    record.sourceKind === 'regulatorRecord' ? splitByFormulation(record, vocabularies) : record,
+  );
 };

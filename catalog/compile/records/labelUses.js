@@ -1,3 +1,4 @@
+import groupBy from 'lodash-es/groupBy.js';
 import { parseDose } from '../parse/dose.js';
 import { parsePreHarvest, parseWithdrawal } from '../parse/intervals.js';
 
@@ -8,6 +9,7 @@ const READABLE_EXAMPLES = {
   preharvest_days: '"7", "SL" or "90 para grano; 47 para forraje"',
   withdrawal: '"Carne: 28 días. Leche: 72 horas"',
 };
+const VALUE_COLUMNS = Object.keys(READABLE_EXAMPLES);
 
 const reportTextOnly = (row, columnName, report) => {
   const message = `"${row[columnName]}" is shown as text and never pre-filled`;
@@ -43,12 +45,27 @@ const readWithdrawal = (row, report) => {
   return { withdrawalText: row.withdrawal, ...intervals };
 };
 
+/** Two doses or intervals for one treatment are a mistyped row, or a wrong synonym in a vocabulary. */
+const reportContradictions = (sheet, uses, report) => {
+  const usesByTreatment = groupBy(uses, ({ crop, pest, row }) =>
+    JSON.stringify([crop.id, pest?.id, row.timing, row.method]),
+  );
+  for (const [firstUse, ...otherUses] of Object.values(usesByTreatment)) {
+    for (const { row, crop } of otherUses) {
+      const columnName = VALUE_COLUMNS.find((name) => row[name] !== firstUse.row[name]);
+      if (!columnName) continue;
+      const message = `row ${firstUse.row.rowNumber} gives another value for the same use; both are shown`;
+      report.addConflict(row, columnName, `${sheet.tradeName}, ${crop.name}: ${message}`);
+    }
+  }
+};
+
 /** Parses a sheet's use rows. A row that repeats another under a synonym of its crop is omitted. */
 export const buildLabelUses = (sheet, { crops, pests }, report) => {
   const usesByContent = new Map();
   for (const row of sheet.useRows) {
     const crop = crops.resolve(row, CROP_KINDS_BY_SCOPE[sheet.scopes[0]]);
-    const pest = pests.resolve(row);
+    const pest = pests.resolve(row, crop);
     const columns = {
       pestName: row.pest_common,
       ...readDose(row, report),
@@ -68,5 +85,7 @@ export const buildLabelUses = (sheet, { crops, pests }, report) => {
       usesByContent.set(content, { row, crop, pest, columns });
     }
   }
-  return [...usesByContent.values()];
+  const uses = [...usesByContent.values()];
+  reportContradictions(sheet, uses, report);
+  return uses;
 };

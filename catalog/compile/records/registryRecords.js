@@ -1,10 +1,11 @@
 import groupBy from 'lodash-es/groupBy.js';
 import max from 'lodash-es/max.js';
 import uniq from 'lodash-es/uniq.js';
+import uniqBy from 'lodash-es/uniqBy.js';
 import { parseRegistrationNo } from '../parse/registrationNumber.js';
 import { parseToxRatings } from '../parse/toxCategory.js';
 import { inferConcentration, listIngredients, toCompositionKey } from '../rules/composition.js';
-import { inferFormulation } from '../rules/formulation.js';
+import { inferFormulations } from '../rules/formulation.js';
 import { deriveTypes } from '../rules/productTypes.js';
 import { resolveToxicity } from '../rules/toxicity.js';
 import { splitList } from '../sourceCells.js';
@@ -72,13 +73,13 @@ const buildRecord = (listings, ratings, vocabularies, report) => {
     scopes: deriveScopes(parsedNumber, listings),
     ratings,
     toxicity: resolveToxicity({ ratings, ingredients }),
-    components: inferConcentration(components, parsedNumber),
+    components: inferConcentration(components, parsedNumber, tradeNames),
     hasPartialComposition: false,
     isRestricted: listings.some(
       (listing) =>
         listing.uses.isRestricted || listing.components.some(({ isRestricted }) => isRestricted),
     ),
-    ...inferFormulation(vocabularies.formulations, tradeNames, parsedNumber.formulationCode),
+    formulationCode: parsedNumber.formulationCode,
     revisedAt: row.listed_on,
     listedOn: row.listed_on,
     validUntil: expiryDates.includes(null) ? null : max(expiryDates),
@@ -109,4 +110,15 @@ export const buildRegistryRecords = (listings, vocabularies, report) => {
       groupBy(numberListings, ({ components }) => toCompositionKey(components)),
     ).map((sameListings) => buildRecord(sameListings, ratings, vocabularies, report));
   });
+};
+
+/** Returns a copy of a registry record for each formulation among its trade names. */
+export const splitByFormulation = (record, { formulations }) => {
+  const tradeNames = record.names.map(({ tradeName }) => tradeName);
+  const results = inferFormulations(formulations, tradeNames, record.formulationCode);
+  return uniqBy(results, 'formulation').map((result) => ({
+    ...record,
+    ...result,
+    names: record.names.filter((_name, index) => results[index].formulation === result.formulation),
+  }));
 };

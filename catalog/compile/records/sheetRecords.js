@@ -1,10 +1,14 @@
 import union from 'lodash-es/union.js';
 import { parseRegistrationNo } from '../parse/registrationNumber.js';
 import { inferConcentration, listIngredients, toCompositionKey } from '../rules/composition.js';
-import { inferFormulation } from '../rules/formulation.js';
+import { inferFormulations } from '../rules/formulation.js';
 import { normalizeTypes } from '../rules/productTypes.js';
 import { resolveToxicity } from '../rules/toxicity.js';
 import { buildLabelUses } from './labelUses.js';
+
+/** Returns the sheet's trade name, then those of its registration. */
+const listTradeNames = (sheet, registration) =>
+  [sheet, ...(registration?.names ?? [])].map(({ tradeName }) => tradeName);
 
 const resolveFormulation = (sheet, registration, parsedNumber, { formulations }, report) => {
   const { row } = sheet;
@@ -14,9 +18,8 @@ const resolveFormulation = (sheet, registration, parsedNumber, { formulations },
     const message = `"${row.formulation}" is not in formulations.csv and is not shown`;
     report.addWarning(row, 'formulation', `${message}; add it there, as a row or as a synonym`);
   }
-  const registryNames = registration?.names.map(({ tradeName }) => tradeName) ?? [];
-  const tradeNames = [sheet.tradeName, ...registryNames];
-  return inferFormulation(formulations, tradeNames, parsedNumber.formulationCode);
+  const tradeNames = listTradeNames(sheet, registration);
+  return inferFormulations(formulations, tradeNames, parsedNumber.formulationCode)[0];
 };
 
 /** A sheet without concentrations may name only some ingredients; the registry names them all. */
@@ -30,7 +33,9 @@ const resolveComposition = (sheet, registration, parsedNumber) => {
   }
   const isComplete = components.length >= registration.components.length;
   return {
-    components: isComplete ? inferConcentration(components, parsedNumber) : registration.components,
+    components: isComplete
+      ? inferConcentration(components, parsedNumber, listTradeNames(sheet, registration))
+      : registration.components,
     hasPartialComposition: false,
   };
 };

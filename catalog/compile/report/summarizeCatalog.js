@@ -22,6 +22,9 @@ export const summarizeCatalog = (tables) => {
   const idsWithConcentration = collectRecordIds(
     tables.recordIngredients.filter(({ concentration }) => concentration),
   );
+  const keysWithFormulation = new Set(
+    tables.records.filter(({ formulationId }) => formulationId).map((row) => row.registrationKey),
+  );
   const countProducts = (type) => {
     const recordIds = collectRecordIds(tables.recordTypes.filter((row) => row.type === type));
     return sumBy(tables.records, ({ id, productCount }) => (recordIds.has(id) ? productCount : 0));
@@ -45,9 +48,8 @@ export const summarizeCatalog = (tables) => {
       registrationsWithResistanceGroup: measureCoverage(registrations, ({ id }) =>
         idsWithGroup.has(id),
       ),
-      registrationsWithFormulation: measureCoverage(
-        registrations,
-        ({ formulationId }) => formulationId,
+      registrationsWithFormulation: measureCoverage(registrations, ({ registrationKey }) =>
+        keysWithFormulation.has(registrationKey),
       ),
       registrationsWithConcentration: measureCoverage(registrations, ({ id }) =>
         idsWithConcentration.has(id),

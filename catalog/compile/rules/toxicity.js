@@ -1,3 +1,5 @@
+import groupBy from 'lodash-es/groupBy.js';
+import minBy from 'lodash-es/minBy.js';
 import sortBy from 'lodash-es/sortBy.js';
 import { TOX_CATEGORIES } from '../../../src/domain/catalog/constants.js';
 
@@ -46,4 +48,21 @@ export const resolveToxicity = ({ ratings, namesakeRatings = [], ingredients }) 
     return { ...toxicity, toxNotice: 'sourcesDisagree' };
   }
   return toxicity;
+};
+
+/** Gives all records of a registration the most hazardous band among them, which may be a sheet's. */
+export const unifyRegistrationToxicity = (records) => {
+  const recordsByNumber = groupBy(records, 'registrationKey');
+  return records.map((record) => {
+    if (!record.registrationKey) return record;
+    const { toxCategory, toxPublished } = minBy(
+      recordsByNumber[record.registrationKey].map(({ toxicity }) => toxicity),
+      (toxicity) => TOX_CATEGORIES.indexOf(toxicity.toxCategory),
+    );
+    if (toxCategory === record.toxicity.toxCategory) return record;
+    return {
+      ...record,
+      toxicity: { ...record.toxicity, toxCategory, toxPublished, toxNotice: 'sourcesDisagree' },
+    };
+  });
 };

@@ -66,6 +66,14 @@ const buildUseRows = ({ labelUses, registeredCrops }) => {
   return addPositions(addUseIds(rows));
 };
 
+/** The mark of a mixture counts only for the ingredient that it is printed with. */
+const listRestrictedIngredients = ({ components, isRestricted }) =>
+  listIngredients(
+    components.filter(
+      (component) => component.isRestricted || (isRestricted && components.length === 1),
+    ),
+  );
+
 const getRestrictedUse = (record, ingredients, restrictedIngredients) => {
   if (record.isRestricted) return 'record';
   return ingredients.some((ingredient) => restrictedIngredients.has(ingredient))
@@ -118,11 +126,7 @@ const buildRecordRow = (record, restrictedIngredients) => {
 
 /** Builds `records` and its child tables from records that have an `id` and a `productCount`. */
 export const buildRecordTables = (records) => {
-  const restrictedIngredients = new Set(
-    listIngredients(
-      records.flatMap(({ components }) => components).filter(({ isRestricted }) => isRestricted),
-    ),
-  );
+  const restrictedIngredients = new Set(records.flatMap(listRestrictedIngredients));
   const buildChildTable = (buildRows) =>
     records.flatMap((record) => buildRows(record).map((row) => ({ recordId: record.id, ...row })));
 

@@ -1,4 +1,3 @@
-import countBy from 'lodash-es/countBy.js';
 import { foldText } from '../../../src/domain/text.js';
 import { createCellError, splitList } from '../sourceCells.js';
 import { createNameIndex } from './createNameIndex.js';
@@ -33,18 +32,18 @@ export const createFormulationVocabulary = (rows, codeRows) => {
     formulationsByCode.set(Number(row.code), formulation);
   }
 
-  /** Returns the formulations that the last suffix of `tradeName` can stand for. */
-  const findSuffixCandidates = (tradeName) => {
+  const findSuffix = (tradeName) => {
     const tokens = splitTokens(tradeName);
     for (let position = tokens.length - 1; position > 0; position -= 1) {
       const [previousToken, token] = tokens.slice(position - 1);
       // A single letter is a suffix only after a number: "5 G".
       if (token.length === 1 && !/\d/.test(previousToken)) continue;
-      const candidates =
-        formulationsBySuffix.get(`${previousToken} ${token}`) ?? formulationsBySuffix.get(token);
-      if (candidates) return candidates;
+      const suffix = [`${previousToken} ${token}`, token].find((key) =>
+        formulationsBySuffix.has(key),
+      );
+      if (suffix) return { suffix, candidates: formulationsBySuffix.get(suffix) };
     }
-    return [];
+    return { suffix: '', candidates: [] };
   };
 
   return {
@@ -52,23 +51,7 @@ export const createFormulationVocabulary = (rows, codeRows) => {
     findByName: (name) => index.find(name) ?? index.find(name.replace(/\(.*\)/, '')),
     /** Returns the formulation that a registration number's code usually stands for. */
     findByCode: (code) => formulationsByCode.get(code),
-    /**
-     * Returns the formulation that most of a registration's trade names state. `code` decides a tie
-     * and a suffix with two meanings (CS is a capsule suspension or a "concentrado soluble"). It
-     * also overrules a name without a strength, whose ending may be no suffix ("Polafix-PH").
-     */
-    findByTradeNames: (tradeNames, code) => {
-      const codeFormulation = formulationsByCode.get(code);
-      const selectCandidate = (candidates, needsConfirmation = false) =>
-        candidates.length === 1 && !(needsConfirmation && codeFormulation)
-          ? candidates[0]
-          : candidates.find((candidate) => candidate === codeFormulation);
-      const stated = tradeNames
-        .map((name) => selectCandidate(findSuffixCandidates(name), !/\d/.test(name)))
-        .filter(Boolean);
-      const counts = countBy(stated, 'id');
-      const maxCount = Math.max(...Object.values(counts));
-      return selectCandidate([...new Set(stated)].filter(({ id }) => counts[id] === maxCount));
-    },
+    /** Returns the last `suffix` of a trade name, folded, and the `candidates` that it can mean. */
+    findSuffix,
   };
 };

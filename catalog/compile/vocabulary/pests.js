@@ -12,6 +12,8 @@ const toPestKey = (name) => toSearchKey(name.replace(/\sspp?\.?$/i, ''));
  */
 export const createPestVocabulary = (rows, report) => {
   const index = createNameIndex(toPestKey);
+  // "Nematodos" of cattle are not those of the soil.
+  const animalIndex = createNameIndex(toPestKey);
 
   for (const row of rows) {
     const columnName = row.scientific_name ? 'scientific_name' : 'name_es';
@@ -24,6 +26,7 @@ export const createPestVocabulary = (rows, report) => {
     };
     index.add(pest, [row[columnName]], row, columnName);
     index.add(pest, pest.synonyms, row, 'synonyms');
+    animalIndex.add(pest, splitList(row.animal_synonyms), row, 'animal_synonyms');
   }
 
   const addPest = (row, columnName) => {
@@ -48,11 +51,13 @@ export const createPestVocabulary = (rows, report) => {
   };
 
   return {
-    /** Returns the pest of a use row, or null. An unknown one is added and reported. */
-    resolve: (row) => {
+    /** Returns the pest of a use row on `crop`, or null. An unknown one is added and reported. */
+    resolve: (row, crop) => {
       const columnName = row.pest_scientific ? 'pest_scientific' : 'pest_common';
-      if (!row[columnName]) return null;
-      return index.find(row[columnName]) ?? addPest(row, columnName);
+      const name = row[columnName];
+      if (!name) return null;
+      const animalPest = crop.kind === 'animal' ? animalIndex.find(name) : null;
+      return animalPest ?? index.find(name) ?? addPest(row, columnName);
     },
   };
 };

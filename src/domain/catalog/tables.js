@@ -97,7 +97,7 @@ export const CATALOG_TABLES = {
       term: text,
     },
   },
-  // The facts that trade names share: one record per registration, and one per manufacturer sheet.
+  // The facts that trade names share: one record per registration and formulation, and one per sheet.
   // `id` is not stable between catalog versions.
   records: {
     primaryKey: ['id'],

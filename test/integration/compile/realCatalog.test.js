@@ -1,3 +1,4 @@
+import keyBy from 'lodash-es/keyBy.js';
 import uniq from 'lodash-es/uniq.js';
 import { compileCatalog } from '../../../catalog/compile/compileCatalog.js';
 import { readSources } from '../../../catalog/compile/readSources.js';
@@ -66,6 +67,9 @@ describe('known products', () => {
     ['Amistar', { toxCategory: 'blue' }],
     ['Exalt', { toxCategory: 'green' }],
     ['Defensa', { toxCategory: 'blue', toxNotice: 'sourcesDisagree', holderId: 'corteva-mx' }],
+    ['Tordon 101', { toxCategory: 'blue', toxNotice: 'sourcesDisagree' }],
+    ['Kuzor 400 EC', { formulationId: 'EC' }],
+    ['Azimut Act', { ingredientSummary: 'Azoxistrobina + Tebuconazol' }],
     ['Rackso', { id: expect.stringMatching(/^racso-/), hasUseTable: 1 }],
     ['Dominex 5CS', { isUnlisted: 1, toxCategory: 'none' }],
     ['NemaRoot', { registrationNo: 'RSCO-NEMA-0907-X0003-002-005', types: ['nematicide'] }],
@@ -81,6 +85,14 @@ describe('known products', () => {
     const [product] = findProducts(tables, name);
     expect(product).toMatchObject({ types: ['fungicide'], formulationId: 'WP' });
     expect(product.uses.map(({ cropId }) => cropId)).toContain('jitomate');
+  });
+
+  test('no name that ends in EC or CE has another formulation', () => {
+    const recordsById = keyBy(tables.records, 'id');
+    const formulationIds = tables.products
+      .filter(({ tradeName }) => /[\d ](E\.?C|C\.?E)\.?$/.test(tradeName))
+      .map(({ recordId }) => recordsById[recordId].formulationId);
+    expect(uniq(formulationIds.filter(Boolean))).toEqual(['EC']);
   });
 
   test('every methyl bromide registration is red', () => {

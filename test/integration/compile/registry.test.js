@@ -43,6 +43,8 @@ describe('formulation', () => {
     ['FICTICIO 150 CS', '375', 'SL', 'tradeName'],
     ['FICTICIO 150 CS', '999', null, null],
     ['FICTICIO-PH', '375', 'SL', 'registrationNo'],
+    ['FICTICIO 12G', '034', 'WG', 'registrationNo'],
+    ['FICTICIO 720 SC', '375', 'SL', 'registrationNo'],
     ['FICTICIO PLUS', '02', 'WP', 'registrationNo'],
   ])('%s with code %s is %s', (name, code, formulationId, formulationOrigin) => {
     const { product } = compileRow({
@@ -50,6 +52,22 @@ describe('formulation', () => {
       trade_names: `FICTICIO|${name}`,
     });
     expect(product).toMatchObject({ formulationId, formulationOrigin });
+  });
+
+  test.each([
+    ['Ficticio 40 EC', 'OTRO 40 SC|OTRO 400 SC', '064', 'EC'],
+    ['Ficticio CE', 'OTRO', '375', null],
+    ['Ficticio 75 G', 'OTRO 75 PH', '002', null],
+    ['Ficticio 720 SC', 'OTRO', '375', null],
+    ['Ficticio 200 SC', 'OTRO 200 SL', '999', null],
+    ['Ficticio 200 SC', 'OTRO 200 SL', '064', 'SC'],
+    ['Ficticio 150 CS', 'OTRO 150 SL', '999', 'SL'],
+  ])('%s beside %s with code %s is %s', (name, otherNames, code, formulationId) => {
+    const { tables } = compileRow({
+      registration_no: `RSCO-HEDE-9999-301-${code}-020`,
+      trade_names: `${otherNames}|${name}`,
+    });
+    expect(findProducts(tables, name)).toMatchObject([{ formulationId }]);
   });
 
   test('a code matches after a spreadsheet drops its leading zeros', () => {
@@ -62,6 +80,19 @@ describe('formulation', () => {
 });
 
 describe('ingredients', () => {
+  test.each([
+    ['005', 'FICTICIO 0.005', null],
+    ['001', 'FICTICIO 0.5%', null],
+    ['0.005', 'FICTICIO 0.005', '0.005'],
+    ['010', 'FICTICIO 10.4 EC', '10'],
+  ])('a number ending %s with the name %s gives %s', (segment, name, concentration) => {
+    const { product } = compileRow({
+      registration_no: `RSCO-HEDE-9999-301-033-${segment}`,
+      trade_names: `FICTICIO|${name}`,
+    });
+    expect(product.ingredients).toMatchObject([{ concentration }]);
+  });
+
   test('a sole ingredient takes its concentration from the number', () => {
     expect(compileRow().product.ingredients).toMatchObject([
       { concentration: '41', concentrationUnit: '%', concentrationOrigin: 'registrationNo' },
@@ -84,8 +115,11 @@ describe('ingredients', () => {
     ]);
   });
 
-  test('restricted use marks the record, and the other records of its ingredient', () => {
-    const { tables } = compileRow({ ingredients: 'GLIFOSATO (USO RESTRINGIDO)' });
+  test.each([
+    { ingredients: 'GLIFOSATO (USO RESTRINGIDO)' },
+    { uses: 'HERBICIDA DE USO RESTRINGIDO.' },
+  ])('%j restricts the record, and marks the other records of its ingredient', (overrides) => {
+    const { tables } = compileRow(overrides);
     expect(tables.records.map(({ restrictedUse }) => restrictedUse)).toEqual([
       'record',
       'ingredient',

@@ -46,6 +46,23 @@ describe('joining a sheet', () => {
     expect(findProducts(tables, 'Otro Ficticio')).toMatchObject([{ hasUseTable: 0, uses: [] }]);
   });
 
+  test.each([
+    ['5', '4', { toxCategory: 'blue', toxPublished: '4', toxNotice: 'sourcesDisagree' }],
+    ['4', '5', { toxCategory: 'blue', toxPublished: '4', toxNotice: null }],
+  ])(
+    'other names take the more hazardous of registry %s and sheet %s',
+    (registryCategory, sheetCategory, expected) => {
+      const registry = [
+        createRegistryRow({
+          trade_names: 'FICTICIO|OTRO FICTICIO',
+          tox_category: registryCategory,
+        }),
+      ];
+      const { tables } = compileSheet({ tox_category: sheetCategory }, { registry });
+      expect(findProducts(tables, 'Otro Ficticio')).toMatchObject([expected]);
+    },
+  );
+
   test('the seller is the company, and the registration holder is kept', () => {
     expect(compileSheet({ company: 'Vendedora Ficticia SA de CV' }).record).toMatchObject({
       companyId: 'vendedora-ficticia',

@@ -19,6 +19,7 @@ describe('splitTradeNames', () => {
       'PICLORAM 64 g/L +2, 4-D 240 g/L SL /LeaCare',
       ['PICLORAM 64 g/L +2, 4-D 240 g/L SL', 'LeaCare'],
     ],
+    ['GF -2886/TEC- NUI/HACHI - HACHI', ['GF-2886', 'TEC-NUI', 'HACHI - HACHI']],
     ['POLAR 90 /', ['POLAR 90']],
     ['”M”-“S” 510*', ['M-S 510']],
   ])('%s', (text, expectedNames) => {
@@ -63,6 +64,7 @@ describe('toDisplayCase', () => {
     ['ÍMPETOR CAÑA', 'Ímpetor Caña'],
     ['DIQUAT 200 G/L SL', 'Diquat 200 g/L SL'],
     ['captan 50 wp', 'Captan 50 WP'],
+    ["D'FOAMER", "D'foamer"],
     ['NemaFree', 'NemaFree'],
   ])('%s is %s', (name, expectedName) => {
     expect(toDisplayCase(name)).toBe(expectedName);
