@@ -48,7 +48,7 @@ export const useAutomaticUpdates = () => {
   }, [catalog, queryClient, updater]);
 };
 
-/** Returns `{status, error, lastCheckAt, availableVersion, progressPercent, favouriteChanges}`. */
+/** Returns the updater's current state: see `getState` in `createCatalogUpdater`. */
 export const useUpdateState = () => {
   const { getState } = useUpdater();
   return useQuery({ queryKey: STATE_QUERY_KEY, queryFn: getState, initialData: getState }).data;

@@ -37,7 +37,7 @@ const CatalogUpdateScreen = () => {
     <Screen footer={checkButton} testID='CatalogUpdateScreen'>
       <ScreenHeader title={t('update_title')} />
       <ScrollBody>
-        {isRunning ? <UpdateSteps {...state} /> : <UpdateResult {...state} outcome={check.data} />}
+        {isRunning ? <UpdateSteps {...state} /> : <UpdateResult {...state} />}
         {state.favouriteChanges.length > 0 && <FavouriteChanges items={state.favouriteChanges} />}
         <QueryBoundary query={metaQuery}>
           {(meta) => (

@@ -18,6 +18,7 @@ export const createCatalogUpdater = (context, onStateChange) => {
   let state = loadUpdateState(context);
   let progressPercent = 0;
   let runningAttempt = null;
+  let lastOutcome = null;
 
   const getState = () => ({
     status: state.status,
@@ -25,6 +26,7 @@ export const createCatalogUpdater = (context, onStateChange) => {
     lastCheckAt: state.lastCheckAt,
     availableVersion: state.latestVersion > catalog.getVersion() ? state.latestVersion : null,
     progressPercent,
+    lastOutcome,
     favouriteChanges: getFavouriteChanges(context),
   });
 
@@ -45,11 +47,15 @@ export const createCatalogUpdater = (context, onStateChange) => {
   };
 
   const fetchLatestVersion = async () => {
-    await setState({ status: 'checking', error: null, lastCheckAt: clock.now().toISOString() });
-    const { version, schemaVersion } = await catalogSource.getVersion(catalog.getVersion());
-    await setState({ latestVersion: version });
-    if (version > catalog.getVersion()) assertSupportedSchema(schemaVersion);
-    return version;
+    await setState({ status: 'checking', error: null });
+    try {
+      const { version, schemaVersion } = await catalogSource.getVersion(catalog.getVersion());
+      await setState({ latestVersion: version });
+      if (version > catalog.getVersion()) assertSupportedSchema(schemaVersion);
+      return version;
+    } finally {
+      await setState({ lastCheckAt: clock.now().toISOString() });
+    }
   };
 
   const downloadCatalog = async (version) => {
@@ -79,22 +85,25 @@ export const createCatalogUpdater = (context, onStateChange) => {
     state.downloadedVersion > catalog.getVersion() &&
     state.downloadedVersion === state.latestVersion;
 
-  const finishAttempt = async (status, error) => {
+  const finishAttempt = async (outcome, error = null) => {
     if (!hasPendingPayload()) await deletePayloadFile(files);
-    await setState({ status, error, interruptionCount: 0 });
+    lastOutcome = outcome;
+    await setState({ status: error ? 'failed' : 'idle', error, interruptionCount: 0 });
   };
 
   const runAttempt = async () => {
     try {
       const isOffline = await network.isOffline();
-      if (isOffline && !hasPendingPayload()) return 'offline';
-      const outcome = await updateCatalog(isOffline);
-      await finishAttempt('idle', null);
-      return outcome;
+      if (isOffline && !hasPendingPayload()) {
+        lastOutcome = 'offline';
+        emitState();
+      } else {
+        await finishAttempt(await updateCatalog(isOffline));
+      }
     } catch (error) {
       await finishAttempt('failed', error instanceof UpdateError ? error.code : 'storage');
-      return 'failed';
     }
+    return lastOutcome;
   };
 
   const checkNow = () => {

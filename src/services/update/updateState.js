@@ -18,8 +18,11 @@ const INITIAL_STATE = {
 };
 
 /** Loads the state at launch. A stored status of work in progress means that the app was killed. */
-export const loadUpdateState = ({ settings, catalog }) => {
-  const state = { ...INITIAL_STATE, ...settings.get(STATE_KEY) };
+export const loadUpdateState = ({ settings, catalog, appInfo }) => {
+  const state = settings.get(STATE_KEY);
+  // An upgraded app may accept the catalog that the previous one refused.
+  if (state?.appVersion !== appInfo.version)
+    return { ...INITIAL_STATE, appVersion: appInfo.version };
   const wasInstalling = state.status === 'downloading' || state.status === 'applying';
   if (wasInstalling && state.latestVersion > catalog.getVersion()) {
     const interruptionCount = state.interruptionCount + 1;

@@ -249,6 +249,11 @@ describe('when the process is killed', () => {
     expect(listCatalogFiles(app)).toEqual(['catalog-a.db', 'catalog-update.json']);
   });
 
+  test('while checking, the next launch checks again', async () => {
+    const app = await relaunchAfterKills([`"latestVersion":${NEXT_VERSION}`]);
+    expect(await app.updater.checkIfDue()).toBe('updated');
+  });
+
   test('just after the switch, the next launch has the new catalog and its report', async () => {
     await expectUpdatedCatalog(await relaunchAfterKills(['"status":"idle"']));
   });

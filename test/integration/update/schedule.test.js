@@ -64,3 +64,9 @@ test('a version in an unknown schema is not downloaded', async () => {
   await updater.checkNow();
   expect(server.requestUrls).toHaveLength(1);
 });
+
+test('an app upgrade lifts the 6 hour limit', async () => {
+  const appInfo = { version: '0.9.0', bundledCatalogVersion: BUNDLED_RELEASE.version };
+  const { updater } = await relaunchAt(await serveBundledVersion(), FIRST_LAUNCH_TIME, { appInfo });
+  expect(await updater.checkIfDue()).toBe('upToDate');
+});
