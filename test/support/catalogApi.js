@@ -14,16 +14,6 @@ export const NEXT_VERSION = BUNDLED_RELEASE.version + 1;
 export const buildPayload = (editTables, version = NEXT_VERSION) =>
   editPayload(BUNDLED_PAYLOAD, version, editTables);
 
-/** Returns the `product`, `record` and `uses` row objects of the product with `productId`. */
-export const findProductRows = (tables, productId) => {
-  const product = tables.products.find((row) => row.id === productId);
-  return {
-    product,
-    record: tables.records.find((row) => row.id === product.recordId),
-    uses: tables.uses.filter((row) => row.recordId === product.recordId),
-  };
-};
-
 /** Answers the version request: the next version, unless `fields` overrides it. */
 export const sendRelease = (response, fields) =>
   response.end(JSON.stringify({ ...BUNDLED_RELEASE, version: NEXT_VERSION, ...fields }));
@@ -31,7 +21,11 @@ export const sendRelease = (response, fields) =>
 /** Writes the headers of a gzip response for `body`, and returns the bytes to send. */
 export const startGzipResponse = (response, body) => {
   const gzipBytes = gzipSync(body, { level: 1 });
-  response.writeHead(200, { 'Content-Encoding': 'gzip', 'Content-Length': gzipBytes.length });
+  response.writeHead(200, {
+    'Content-Type': 'application/json',
+    'Content-Encoding': 'gzip',
+    'Content-Length': gzipBytes.length,
+  });
   return gzipBytes;
 };
 
