@@ -3,53 +3,18 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
 import Icon from '../../components/Icon.js';
-import { formatAmount, formatLitres } from '../../domain/dose/amounts.js';
+import { formatAmount } from '../../domain/dose/amounts.js';
 import { checkDoseRange } from '../../domain/dose/labelDose.js';
-import { calculateMix } from '../../domain/dose/mix.js';
-import { formatNumber } from '../../domain/numbers.js';
+import { calculateExactTotal } from '../../domain/dose/total.js';
 import { useCalculatorInputs } from '../../hooks/calculator/useCalculatorInputs.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 
-const preventLineBreak = (text) => text.replace(' ', '\u00a0');
-
-const describeLoads = ({ count, product, waterL }, t) =>
-  t('calculator_load_summary', {
-    count: Number(count),
-    countText: formatNumber(count),
-    product: preventLineBreak(formatAmount(product)),
-    water: preventLineBreak(formatLitres(waterL)),
-  });
-
-/** The total, the loads, the range warning and the main action, pinned above the keyboard. */
+/** The total and the main action, pinned above the keyboard. */
 const CalculatorFooter = ({ control, use, onSave }) => {
   const { t } = useTranslation();
-  const { inputs, application } = useCalculatorInputs(control);
-  const mix = inputs && calculateMix(inputs);
-  const rangeCheck = inputs && checkDoseRange(use, application);
-
   return (
     <View style={styles.footer} testID='CalculatorFooter'>
-      {rangeCheck && rangeCheck.status !== 'within' && (
-        <View style={styles.warning}>
-          <Icon icon={TriangleAlert} color='warning' size={16} />
-          <AppText variant='label' font='bold' color='warning' style={styles.warningText}>
-            {t(`dose_range_${rangeCheck.status}_title`)}
-          </AppText>
-        </View>
-      )}
-      {mix?.loads && (
-        <AppText font='medium' style={styles.loads}>
-          {describeLoads(mix.loads.equal, t)}
-        </AppText>
-      )}
-      <View accessible aria-live='polite' style={styles.total}>
-        <AppText variant='label' color='muted'>
-          {t('calculator_total')}
-        </AppText>
-        <AppText variant='display' color={mix ? 'text' : 'muted'} testID='CalculatorTotal'>
-          {mix ? formatAmount(mix.total) : '—'}
-        </AppText>
-      </View>
+      <LiveTotal control={control} use={use} />
       <Button
         label={t('calculator_save_entry')}
         onPress={onSave}
@@ -60,19 +25,34 @@ const CalculatorFooter = ({ control, use, onSave }) => {
   );
 };
 
+/** The warning replaces the label: a footer that grew would cover the focused field. */
+const LiveTotal = ({ control, use }) => {
+  const { t } = useTranslation();
+  const { inputs, application } = useCalculatorInputs(control);
+  const rangeCheck = inputs && checkDoseRange(use, application);
+  const hasWarning = Boolean(rangeCheck) && rangeCheck.status !== 'within';
+  const color = hasWarning ? 'warning' : 'text';
+  return (
+    <View accessible aria-live='polite' style={styles.total}>
+      <AppText variant='label' font='medium' color={color}>
+        {t(hasWarning ? 'calculator_check_dose' : 'calculator_total')}
+      </AppText>
+      <View style={styles.amount}>
+        {hasWarning && <Icon icon={TriangleAlert} color={color} size={20} />}
+        <AppText variant='display' color={color} style={styles.amountText} testID='CalculatorTotal'>
+          {inputs ? formatAmount(calculateExactTotal(application)) : '—'}
+        </AppText>
+      </View>
+    </View>
+  );
+};
+
 const styles = StyleSheet.create({
-  footer: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    rowGap: 4,
-    columnGap: 12,
-  },
-  warning: { width: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
-  warningText: { flex: 1 },
-  loads: { width: '100%' },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
   total: { minWidth: '36%', maxWidth: '100%' },
-  button: { flexGrow: 1, flexBasis: 130 },
+  amount: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  amountText: { flexShrink: 1 },
+  button: { flexGrow: 1, flexBasis: 125 },
 });
 
 export default CalculatorFooter;

@@ -39,15 +39,6 @@ const WaterFields = ({ control }) => {
           <View style={styles.row}>
             <TextField
               control={control}
-              name='tankL'
-              label={t('calculator_tank')}
-              suffix='L'
-              inputMode='decimal'
-              style={styles.field}
-              testID='TankInput'
-            />
-            <TextField
-              control={control}
               name='sprayVolume'
               label={t('calculator_spray_volume')}
               suffix={formatDoseUnit(SPRAY_UNITS[treatedUnit], t)}
@@ -56,8 +47,19 @@ const WaterFields = ({ control }) => {
               style={styles.field}
               testID='SprayInput'
             />
+            <TextField
+              control={control}
+              name='tankL'
+              label={t('calculator_tank')}
+              suffix='L'
+              inputMode='decimal'
+              style={styles.field}
+              testID='TankInput'
+            />
           </View>
-          <TankSizeChips control={control} />
+          <View style={styles.tankSizes}>
+            <TankSizeChips control={control} />
+          </View>
         </View>
       )}
     </>
@@ -80,6 +82,7 @@ const TankSizeChips = ({ control }) => {
 const styles = StyleSheet.create({
   section: { gap: 10 },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: 10 },
+  tankSizes: { alignSelf: 'flex-end', maxWidth: '100%' },
   field: { flexGrow: 1, flexBasis: 150 },
 });
 

@@ -31,7 +31,9 @@ test("a season's total is shown and not pre-filled", async () => {
 test('a dose above the range warns and is still calculated', async () => {
   const page = await openLabelUse();
   await fillMix(page, '0.5', '4', '200', '200');
-  expect(await waitForText(getVisible(page, 'CalculatorFooter'), '2 L')).toContain('Dosis mayor');
+  expect(await waitForText(getVisible(page, 'CalculatorFooter'), '2 L')).toContain(
+    'Revisa la dosis',
+  );
 });
 
 test('a dose does not pass to another product', async () => {

@@ -61,10 +61,7 @@ export default {
   calculator_full_loads: 'Option 2: fill the tank, and the rest last',
   calculator_no_full_tank: 'A single load, tank not full',
   calculator_full_tank: { one: '1 full tank', other: '%{countText} full tanks, each' },
-  calculator_load_summary: {
-    one: '1 tank: %{product} in %{water} of water',
-    other: '%{countText} tanks, each with %{product} in %{water}',
-  },
+  calculator_check_dose: 'Check the dose',
   calculator_last_tank: 'Last tank',
   calculator_needs_tank: 'Enter the tank to divide the mix into loads.',
   calculator_needs_spray: 'Enter the spray volume to divide the mix into loads.',

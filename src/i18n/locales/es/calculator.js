@@ -61,10 +61,7 @@ export default {
   calculator_full_loads: 'Opción 2: tanque lleno, y el resto al final',
   calculator_no_full_tank: 'Una sola carga, sin llenar el tanque',
   calculator_full_tank: { one: '1 tanque lleno', other: '%{countText} llenos, cada uno' },
-  calculator_load_summary: {
-    one: '1 tanque: %{product} en %{water} de agua',
-    other: '%{countText} tanques, cada uno con %{product} en %{water}',
-  },
+  calculator_check_dose: 'Revisa la dosis',
   calculator_last_tank: 'Último tanque',
   calculator_needs_tank: 'Indica el tanque para repartir la mezcla en cargas.',
   calculator_needs_spray: 'Indica el gasto de agua para repartir la mezcla en cargas.',
