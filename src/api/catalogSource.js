@@ -4,7 +4,7 @@ import { getReceivedFraction, MAX_PAYLOAD_BYTES, parseRelease } from '../domain/
 import { requestText } from './requestText.js';
 
 export const VERSION_TIMEOUT_MS = 15_000;
-export const DOWNLOAD_TIMEOUT_MS = 10 * 60_000;
+const DOWNLOAD_TIMEOUT_MS = 10 * 60_000;
 
 /**
  * Creates the `CatalogSource` of the update server at `baseUrl`. Both methods reject with an

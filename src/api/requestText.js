@@ -2,7 +2,7 @@ import noop from 'lodash-es/noop.js';
 import { UpdateError } from '../domain/catalog/UpdateError.js';
 
 /** A request fails when no data arrives for this long. */
-export const IDLE_TIMEOUT_MS = 15_000;
+const IDLE_TIMEOUT_MS = 15_000;
 
 const classifyAxiosError = (error) => {
   if (error.message.includes('maxContentLength')) return 'tooLarge';
