@@ -30,8 +30,15 @@ const ScreenHeader = ({ title, actions, isModal = false }) => {
   );
 };
 
-const createStyles = () => ({
-  header: { minHeight: 60, flexDirection: 'row', alignItems: 'center', padding: 6 },
+const createStyles = (theme) => ({
+  header: {
+    minHeight: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: 6,
+    borderBottomWidth: 1,
+    borderBottomColor: theme.colors.divider,
+  },
   title: { flex: 1, minWidth: 0, marginRight: 6 },
 });
 

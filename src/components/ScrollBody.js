@@ -22,7 +22,7 @@ const createStyles = (theme) => ({
     alignSelf: 'center',
     gap: 16,
     paddingHorizontal: theme.gutter,
-    paddingTop: 12,
+    paddingTop: 16,
     paddingBottom: 28,
   },
 });

@@ -40,7 +40,16 @@ const ToastNotice = ({ action, ...noticeProps }) => {
       testID='Toast'
       style={styles.toast}
       trailing={
-        action && <Button variant='text' isCompact label={action.label} onPress={handleAction} />
+        // Without `cancelable`, the toast's swipe handler takes over a press that moves 2 px.
+        action && (
+          <Button
+            variant='text'
+            isCompact
+            cancelable={false}
+            label={action.label}
+            onPress={handleAction}
+          />
+        )
       }
       {...noticeProps}
     />

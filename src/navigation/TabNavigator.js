@@ -37,7 +37,7 @@ const TabNavigator = () => {
         variant='caption'
         font={focused ? 'bold' : 'medium'}
         color={focused ? 'text' : 'muted'}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={1.15}
       >
         {t(labelKey)}
       </AppText>

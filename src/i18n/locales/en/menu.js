@@ -71,8 +71,8 @@ export default {
     'No accounts, advertising or analytics. Your logbook and favourites stay on this phone, out of cloud backup. An update check sends only the catalog version number.',
   about_coverage_title: 'Coverage',
   about_coverage:
-    'The official registry publishes no doses. Only products whose technical sheet we hold have a use table.',
-  about_use_table_count: '%{countText} with a use table',
+    'The official registry publishes no doses. Only products whose technical sheet we hold have a dose table.',
+  about_use_table_count: '%{countText} with a dose table',
   about_sources_title: 'Sources',
   about_sources:
     'Transcription, classification and name matching are model-labelled. Nothing has been compared with current labels.',

@@ -72,8 +72,8 @@ export default {
     'Sin cuentas, publicidad ni analítica. Tu bitácora y tus favoritos se quedan en este teléfono, fuera del respaldo en la nube. Al buscar actualizaciones solo se envía el número de versión del catálogo.',
   about_coverage_title: 'Cobertura',
   about_coverage:
-    'El registro oficial no publica dosis. Solo tienen tabla de usos los productos cuya ficha técnica tenemos.',
-  about_use_table_count: '%{countText} con tabla de usos',
+    'El registro oficial no publica dosis. Solo tienen tabla de dosis los productos cuya ficha técnica tenemos.',
+  about_use_table_count: '%{countText} con tabla de dosis',
   about_sources_title: 'Fuentes',
   about_sources:
     'Un modelo de inteligencia artificial transcribió y clasificó los datos y emparejó los nombres. No se han cotejado con etiquetas vigentes.',
