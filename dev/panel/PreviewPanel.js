@@ -1,3 +1,4 @@
+import LinkControls from './LinkControls.js';
 import SystemSearchSection from './SystemSearchSection.js';
 import UpdateSection from './UpdateSection.js';
 
@@ -6,6 +7,7 @@ const PreviewPanel = () => (
   <>
     <UpdateSection />
     <SystemSearchSection />
+    <LinkControls />
   </>
 );
 

@@ -6,10 +6,17 @@ export const clickAnchor = (properties) => {
   anchor.remove();
 };
 
-/** The `links` service. A browser cannot tell whether an app handled the link. */
+let hasLinkHandlers = true;
+
+/** Sets whether the simulated phone has apps for `mailto:` and `tel:`, which a browser cannot tell. */
+export const setHasLinkHandlers = (value) => {
+  hasLinkHandlers = value;
+};
+
+/** The `links` service. */
 export const links = {
   openUrl: async (url) => {
-    clickAnchor({ href: url });
-    return true;
+    if (hasLinkHandlers) clickAnchor({ href: url });
+    return hasLinkHandlers;
   },
 };

@@ -1,4 +1,5 @@
 import { getVisible, openApp, waitForText } from '../support/browserApp.js';
+import { findProductId } from '../support/realProducts.js';
 
 const getOpenedUrls = (page) => page.evaluate(() => window.openedUrls);
 
@@ -42,4 +43,21 @@ test('leaving with a typed message asks first', async () => {
   await getVisible(page, 'BackButton').click();
   await page.getByRole('button', { name: 'Seguir editando' }).click();
   expect(await getVisible(page, 'ContactMessageInput').inputValue()).toBe('Mensaje sin enviar');
+});
+
+test('a report from a product is pre-filled with its name and registration', async () => {
+  const page = await openApp(`/product/${findProductId('Decis Forte')}`);
+  await getVisible(page, 'ReportButton').click();
+  expect(await getVisible(page, 'ContactNameInput').inputValue()).toBe(
+    'Decis Forte, RSCO-INAC-0119-390-009-011',
+  );
+});
+
+test('without a mail app the address is shown for copying', async () => {
+  const page = await openApp('/contact', { width: 1000 });
+  await page.getByLabel('Mail and phone apps installed').uncheck();
+  await getVisible(page, 'ContactNameInput').fill('Ficticia');
+  await getVisible(page, 'ContactMessageInput').fill('Mensaje');
+  await getVisible(page, 'ContactSendButton').click();
+  expect(await getVisible(page, 'ContactAddress').innerText()).toBe('contacto@fitoteca.example');
 });
