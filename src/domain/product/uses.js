@@ -58,25 +58,6 @@ export const hasConditionalDoses = (uses) =>
     (pestUses) => uniqBy(pestUses, 'doseText').length > 1,
   );
 
-/**
- * Lists the intervals that apply to a use, unknown ones included: withdrawals for an animal, and
- * otherwise re-entry, pre-harvest and, where the label gives it, grazing.
- * @returns {{labelKey: string, value: ?string, unit: 'hours'|'days'}[]}
- */
-export const listIntervals = (product, use) => {
-  if (use.cropKind === 'animal') {
-    return [
-      { labelKey: 'interval_meat', value: use.meatWithdrawalDays, unit: 'days' },
-      { labelKey: 'interval_milk', value: use.milkWithdrawalDays, unit: 'days' },
-    ];
-  }
-  return [
-    { labelKey: 'interval_reentry', value: product.reentryHours, unit: 'hours' },
-    { labelKey: 'interval_pre_harvest', value: use.preHarvestDays, unit: 'days' },
-    use.grazingDays && { labelKey: 'interval_grazing', value: use.grazingDays, unit: 'days' },
-  ].filter(Boolean);
-};
-
 /** Returns the label's own wording of a use's intervals, or null when the values say it all. */
 export const getIntervalNote = ({ preHarvestText, withdrawalText }) =>
   [preHarvestText, withdrawalText].filter(Boolean).join('. ') || null;

@@ -12,8 +12,9 @@ import {
   formatSheetDate,
   formatTypes,
 } from '../../domain/product/formatProduct.js';
+import { listIntervals } from '../../domain/product/intervals.js';
 import { listNotices } from '../../domain/product/notices.js';
-import { getIntervalNote, groupByDose, listIntervals } from '../../domain/product/uses.js';
+import { getIntervalNote, groupByDose } from '../../domain/product/uses.js';
 import { formatGroups } from '../../domain/resistance.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 

@@ -47,6 +47,13 @@ test('a residue limit is found by crop, with its source', async () => {
   expect(await waitForText(limits, 'Wheat')).toMatch(/mg\/kg\nUS EPA · Wheat.*\n40 CFR .* 2025/);
 });
 
+test('an opened product is listed among the recent views', async () => {
+  const page = await openProduct('Lannate');
+  await getVisible(page, 'SourceSection').waitFor();
+  await getVisible(page, 'BackButton').click();
+  expect(await readText(page, 'ProductRowName')).toBe('Lannate');
+});
+
 test('an unknown id offers the way Home', async () => {
   const page = await openInEnglish('/product/fictitious-product');
   await page.getByRole('button', { name: 'Go to Home' }).click();

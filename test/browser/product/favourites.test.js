@@ -80,7 +80,8 @@ test('a swipe removes its row without opening the product', async () => {
 test('Undo restores a favourite that its star button removed', async () => {
   const page = await openFavourites('Clavis');
   await page.getByRole('button', { name: 'Remove Clavis from favourites' }).click();
-  await page.getByRole('button', { name: 'Undo' }).click();
+  // The toast slides in, so a mouse release can miss the button that the press hit.
+  await page.getByRole('button', { name: 'Undo' }).press('Enter');
   expect(await getRowNames(page).innerText()).toBe('Clavis');
 });
 

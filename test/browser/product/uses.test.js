@@ -40,6 +40,7 @@ test('the crop picker shows only the doses of the chosen crop', async () => {
   await getVisible(page, 'CropField').click();
   await pickFromSheet(page, { query: 'mango', testID: 'CropOption' });
   await waitForText(getVisible(page, 'CropField'), 'Mango');
+  await getVisible(page, 'DoseCard').nth(1).waitFor();
   expect(await getVisible(page, 'DoseCard').allInnerTexts()).toEqual([
     expect.stringContaining('Mango · Sheet'),
     expect.stringContaining('Mango · Sheet'),

@@ -50,6 +50,7 @@ export const buildProduct = (fields) => ({
   reentryHours: null,
   hasAllGroups: true,
   types: ['insecticide'],
+  scopes: ['agricultural'],
   ingredients: [],
   groups: [],
   uses: [],

@@ -38,8 +38,8 @@ test.each([
 });
 
 test.each([
-  ['blue', '4', 'Blue band · Category 4'],
-  ['green', 'IV', 'Green band · Category IV'],
+  ['blue', '4', 'Blue band · Category\u00a04'],
+  ['green', 'IV', 'Green band · Category\u00a0IV'],
   ['blue', null, 'Blue band'],
   ['none', null, ''],
 ])('a %s band published as %j reads %j', (toxCategory, toxPublished, expected) => {

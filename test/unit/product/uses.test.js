@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import omit from 'lodash-es/omit.js';
 import sortBy from 'lodash-es/sortBy.js';
+import { listIntervals } from '../../../src/domain/product/intervals.js';
 import {
   groupByCrop,
   groupByDose,
   hasConditionalDoses,
-  listIntervals,
   selectCrop,
 } from '../../../src/domain/product/uses.js';
 import { buildProduct, buildUse } from './factory.js';
@@ -87,6 +87,7 @@ test('different doses for different pests are not conditional', () => {
 test.each([
   [{}, ['interval_reentry', 'interval_pre_harvest']],
   [{ grazingDays: '0' }, ['interval_reentry', 'interval_pre_harvest', 'interval_grazing']],
+  [{ cropId: 'pastizales-y-potreros' }, ['interval_reentry', 'interval_grazing']],
   [{ cropKind: 'animal' }, ['interval_meat', 'interval_milk']],
 ])('a use with %j lists %j', (columns, expectedKeys) => {
   const intervals = listIntervals(buildProduct(), buildUse(columns));

@@ -1,6 +1,6 @@
 export default {
   product_title: 'Product',
-  product_category: 'Category %{category}',
+  product_category: 'Category\u00a0%{category}',
   product_no_registration: 'Registration number not available',
   product_poisoning: 'Poisoning',
   product_poisoning_label: 'In case of poisoning',

@@ -1,6 +1,6 @@
 export default {
   product_title: 'Producto',
-  product_category: 'Categoría %{category}',
+  product_category: 'Categoría\u00a0%{category}',
   product_no_registration: 'Número de registro no disponible',
   product_poisoning: 'Intoxicación',
   product_poisoning_label: 'En caso de intoxicación',

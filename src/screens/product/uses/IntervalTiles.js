@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 import AppText from '../../../components/AppText.js';
 import { formatInterval } from '../../../domain/product/formatInterval.js';
-import { getIntervalNote, listIntervals } from '../../../domain/product/uses.js';
+import { listIntervals } from '../../../domain/product/intervals.js';
+import { getIntervalNote } from '../../../domain/product/uses.js';
 import { useStyles } from '../../../hooks/useTheme.js';
 import { useTranslation } from '../../../hooks/useTranslation.js';
 
