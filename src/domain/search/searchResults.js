@@ -6,12 +6,12 @@ export const hasMatches = ({ groups, prohibitions }) =>
  * Flattens the results of a global search into list items `{type, kind, value}`, where `type` is
  * `prohibition`, `heading`, `product`, `entity`, `seeAll` or `useTableNote`.
  */
-export const toResultItems = ({ groups, prohibitions }) => [
+export const toResultItems = ({ text, groups, prohibitions }) => [
   ...prohibitions.map((value) => ({ type: 'prohibition', value })),
   ...groups.flatMap(({ kind, items, hasMore }) => [
     { type: 'heading', kind },
     ...items.map((value) => ({ type: kind === 'product' ? 'product' : 'entity', kind, value })),
-    ...(hasMore ? [{ type: 'seeAll', kind }] : []),
+    ...(hasMore ? [{ type: 'seeAll', kind, value: text }] : []),
     ...(items.every((item) => item.cropId || item.pestId) ? [{ type: 'useTableNote' }] : []),
   ]),
 ];

@@ -1,6 +1,5 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { searchCatalog } from '../../services/search/searchCatalog.js';
-import { suggestSpelling } from '../../services/search/suggestSpelling.js';
 import { useCatalogQuery } from '../queries.js';
 
 /**
@@ -11,7 +10,3 @@ export const useCatalogSearch = (text) =>
   useCatalogQuery(['search', text], (catalog) => searchCatalog(catalog, text), {
     placeholderData: keepPreviousData,
   });
-
-/** Queries the likely spelling of `text`, or null. */
-export const useSpellingSuggestion = (text) =>
-  useCatalogQuery(['spelling', text], (catalog) => suggestSpelling(catalog, text));

@@ -5,7 +5,6 @@ import Star from 'lucide-react-native/icons/star';
 import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
 import ButtonRow from '../../components/ButtonRow.js';
-import ScrollBody from '../../components/ScrollBody.js';
 import UpdateBanner from '../../components/UpdateBanner.js';
 import { useCatalogNavigation } from '../../hooks/search/useCatalogNavigation.js';
 import { useCatalogMeta } from '../../hooks/useCatalogMeta.js';
@@ -21,7 +20,7 @@ const HomeContent = ({ onSearch }) => {
   const { openScreen } = useCatalogNavigation();
   const { data: meta } = useCatalogMeta();
   return (
-    <ScrollBody isFullWidth>
+    <View>
       <View style={styles.shortcuts}>
         <UpdateBanner />
         <TypeChips />
@@ -62,13 +61,13 @@ const HomeContent = ({ onSearch }) => {
           {t('disclaimer_short')}
         </AppText>
       </View>
-    </ScrollBody>
+    </View>
   );
 };
 
 const createStyles = (theme) => ({
   shortcuts: { gap: 12, paddingHorizontal: theme.gutter, paddingVertical: 16 },
-  footer: { gap: 10, paddingHorizontal: theme.gutter, paddingTop: 16 },
+  footer: { gap: 10, paddingHorizontal: theme.gutter, paddingTop: 16, paddingBottom: 24 },
 });
 
 export default memo(HomeContent);

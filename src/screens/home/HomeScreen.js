@@ -1,16 +1,18 @@
+import { memo } from 'react';
 import Menu from 'lucide-react-native/icons/menu';
 import BrandMark from '../../components/BrandMark.js';
 import FilterButton from '../../components/FilterButton.js';
 import IconButton from '../../components/IconButton.js';
+import QueryBoundary from '../../components/QueryBoundary.js';
 import Screen from '../../components/Screen.js';
 import SearchField from '../../components/SearchField.js';
 import TabHeader from '../../components/TabHeader.js';
 import { isSearchable } from '../../domain/search/searchQuery.js';
 import { useCatalogNavigation } from '../../hooks/search/useCatalogNavigation.js';
+import { useCatalogSearch } from '../../hooks/search/useCatalogSearch.js';
 import { useSearchText } from '../../hooks/search/useSearchText.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
-import HomeContent from './HomeContent.js';
-import SearchResults from './SearchResults.js';
+import HomeList from './HomeList.js';
 import StripedEdge from './StripedEdge.js';
 
 const BRAND_MARK = <BrandMark size={32} />;
@@ -18,22 +20,12 @@ const BRAND_MARK = <BrandMark size={32} />;
 /** The global search. Its results replace the home content as the user types. */
 const HomeScreen = () => {
   const { t } = useTranslation();
-  const { openScreen } = useCatalogNavigation();
   const [text, setText] = useSearchText();
+  const searchQuery = useCatalogSearch(text);
+  const results = isSearchable(searchQuery.data?.text ?? '') ? searchQuery.data : null;
   return (
     <Screen testID='HomeScreen'>
-      <TabHeader
-        title={t('search_app_name')}
-        leading={BRAND_MARK}
-        actions={
-          <IconButton
-            icon={Menu}
-            label={t('search_open_menu')}
-            onPress={() => openScreen('Menu')}
-            testID='MenuButton'
-          />
-        }
-      >
+      <TabHeader title={t('search_app_name')} leading={BRAND_MARK} actions={<MemoizedMenuButton />}>
         <SearchField
           value={text}
           onChangeText={setText}
@@ -42,16 +34,29 @@ const HomeScreen = () => {
         />
         <FilterButton isBoxed />
       </TabHeader>
-      {isSearchable(text) ? (
-        <SearchResults text={text} onSearch={setText} />
+      {!results && <StripedEdge />}
+      {searchQuery.isError ? (
+        <QueryBoundary query={searchQuery} />
       ) : (
-        <>
-          <StripedEdge />
-          <HomeContent onSearch={setText} />
-        </>
+        <HomeList results={results} onSearch={setText} />
       )}
     </Screen>
   );
 };
+
+const MenuButton = () => {
+  const { t } = useTranslation();
+  const { openScreen } = useCatalogNavigation();
+  return (
+    <IconButton
+      icon={Menu}
+      label={t('search_open_menu')}
+      onPress={() => openScreen('Menu')}
+      testID='MenuButton'
+    />
+  );
+};
+
+const MemoizedMenuButton = memo(MenuButton);
 
 export default HomeScreen;

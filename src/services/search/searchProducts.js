@@ -14,7 +14,7 @@ import {
 } from './searchSql.js';
 
 /** Up to this key length, thousands of names can contain the key and many start with it. */
-const MAX_SHORT_KEY_LENGTH = 3;
+const MAX_SHORT_KEY_LENGTH = 8;
 
 const FROM_PRODUCTS = raw('FROM products CROSS JOIN records ON records.id = products.recordId');
 const JOIN_USES = raw('LEFT JOIN uses ON uses.recordId = records.id');
