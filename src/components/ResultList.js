@@ -4,20 +4,18 @@ import { FlashList } from '@shopify/flash-list';
 
 const SCROLL_ANCHORING = { disabled: true };
 
-/** A FlashList below a search box: new `data` starts at the top, and a drag closes the keyboard. */
-const ResultList = ({ ref, data, ...listProps }) => {
+/** A FlashList below a search box: a new `resetKey` scrolls to the top, a drag closes the keyboard. */
+const ResultList = ({ ref, resetKey, ...listProps }) => {
   const ownRef = useRef(null);
   const listRef = ref ?? ownRef;
 
   useEffect(() => {
-    const list = listRef.current;
-    if (list.getAbsoluteLastScrollOffset() > 0) list.scrollToTop({ animated: false });
-  }, [data, listRef]);
+    listRef.current.scrollToTop({ animated: false });
+  }, [resetKey, listRef]);
 
   return (
     <FlashList
       ref={listRef}
-      data={data}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps='handled'
       onScrollBeginDrag={Keyboard.dismiss}

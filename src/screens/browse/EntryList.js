@@ -48,6 +48,7 @@ const Entries = ({ entries }) => {
         <ResultList
           ref={listRef}
           data={items}
+          resetKey={entries}
           getItemType={getItemType}
           renderItem={renderItem}
           stickyHeaderIndices={sections.map((section) => section.index)}

@@ -5,7 +5,7 @@ import AppText from '../../components/AppText.js';
 import { useStyles } from '../../hooks/useTheme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 
-const MIN_LETTER_HEIGHT = 12;
+const MIN_LETTER_HEIGHT = 15;
 const MAX_LETTER_HEIGHT = 44;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 

@@ -27,6 +27,7 @@ const HomeList = ({ results, onSearch }) => {
     <View style={styles.container} {...regionProps}>
       <ResultList
         data={results ? toResultItems(results) : []}
+        resetKey={results?.text}
         getItemType={getItemType}
         drawDistance={DRAW_DISTANCE}
         renderItem={({ item }) => <ResultItem {...item} />}

@@ -36,6 +36,15 @@ test('a dose is one query and one tap from launch', async () => {
   expect(await getVisible(page, 'DoseCard').first().innerText()).toMatch(/cogollero/i);
 });
 
+test('new results start at the top of a scrolled list', async () => {
+  const page = await openApp();
+  const results = await searchFor(page, 'cogollero maiz');
+  await getProductRow(results, 'Decis Forte').evaluate((row) => row.scrollIntoView());
+  await searchFor(page, 'glifosato');
+  const heading = await page.getByRole('heading', { name: 'Ingredientes activos' }).boundingBox();
+  expect(heading.y).toBeGreaterThan((await page.getByTestId('SearchInput').boundingBox()).y);
+});
+
 test('one character does not start a search', async () => {
   const page = await openApp();
   await searchFor(page, 'gl');
