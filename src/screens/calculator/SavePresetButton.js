@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { zodResolver } from '@hookform/resolvers/zod';
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import { useForm } from 'react-hook-form';
@@ -44,14 +44,23 @@ const SavePresetPanel = ({ inputs, selection, defaultName, onClose }) => {
     resolver: zodResolver(presetFormSchema),
   });
 
+  // A second press can arrive before `isPending` disables the button.
+  const isSavingRef = useRef(false);
+
   const handleSuccess = () => {
     onClose();
     showToast({ title: t('preset_saved') });
   };
 
-  const handleSave = handleSubmit(({ name }) =>
-    createPreset({ name, inputs, selection }, { onSuccess: handleSuccess }),
-  );
+  const handleError = () => {
+    isSavingRef.current = false;
+  };
+
+  const savePreset = ({ name }) => {
+    if (isSavingRef.current) return;
+    isSavingRef.current = true;
+    createPreset({ name, inputs, selection }, { onSuccess: handleSuccess, onError: handleError });
+  };
 
   return (
     <BottomPanel isOpen title={t('preset_save')} onClose={onClose} testID='SavePresetPanel'>
@@ -76,7 +85,7 @@ const SavePresetPanel = ({ inputs, selection, defaultName, onClose }) => {
       <Button
         label={t('save')}
         isBusy={isPending}
-        onPress={handleSave}
+        onPress={() => handleSubmit(savePreset)()}
         testID='ConfirmPresetButton'
       />
     </BottomPanel>
