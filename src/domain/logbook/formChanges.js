@@ -1,8 +1,10 @@
 import isEqual from 'lodash-es/isEqual.js';
 import mapValues from 'lodash-es/mapValues.js';
+import pickBy from 'lodash-es/pickBy.js';
 import { EMPTY_DOSE_FIELDS } from '../dose/doseFields.js';
 import { getLabelPrefill } from '../dose/labelDose.js';
 import { getTreatedUnits } from '../dose/units.js';
+import { parseInterval } from './formSchemas.js';
 import {
   inferTreatmentKind,
   listMatchingUses,
@@ -20,17 +22,23 @@ export const toFormValues = (columns) => mapValues(columns, (value) => value ?? 
 export const readIntervalValues = (product, values) =>
   toFormValues(readLabelIntervals(product, listMatchingUses(product, values)));
 
-/** Returns the form changes for a new treatment kind. An empty dose takes units that suit the kind. */
-export const getTreatmentKindChanges = ({ dose, treatedUnit }, treatmentKind) => {
+/** An empty dose takes units that suit the kind. */
+const getKindAndUnitChanges = ({ dose, treatedUnit }, treatmentKind) => {
   const isAnimals = treatmentKind === 'animals';
   if (dose !== '' || isAnimals === (treatedUnit === 'head')) return { treatmentKind };
   return { treatmentKind, ...EMPTY_DOSE_FIELDS, ...(isAnimals && ANIMAL_UNITS) };
 };
 
+/** Returns the form changes for a treatment kind that the user picked. Intervals keep their values. */
+export const getTreatmentKindChanges = (values, treatmentKind) => ({
+  ...getKindAndUnitChanges(values, treatmentKind),
+  isKindExplicit: true,
+});
+
 /** Returns the form changes that keep the treatment kind in agreement with a new treated unit. */
 export const getTreatedUnitChanges = ({ treatmentKind, treatedUnit }) =>
   treatedUnit === 'head' || treatmentKind === 'animals'
-    ? { treatmentKind: TREATMENT_KINDS_BY_UNIT[treatedUnit] }
+    ? { treatmentKind: TREATMENT_KINDS_BY_UNIT[treatedUnit], isKindExplicit: true }
     : {};
 
 /** Drops the selected use, and a pre-filled dose and method unless the user has typed over them. */
@@ -42,11 +50,18 @@ const clearUse = ({ dose, method, prefilled }) => ({
 });
 
 /** Returns the form changes that a new product and a new crop have in common. */
-const getSelectionChanges = (values, product, crop) => {
+const getSelectionChanges = (values, inferredKind) => {
   const changes = clearUse(values);
-  const treatmentKind = inferTreatmentKind(product, crop) ?? values.treatmentKind;
-  return { ...changes, ...getTreatmentKindChanges({ ...values, ...changes }, treatmentKind) };
+  const treatmentKind = inferredKind ?? values.treatmentKind;
+  return { ...changes, ...getKindAndUnitChanges({ ...values, ...changes }, treatmentKind) };
 };
+
+/**
+ * Intervals typed before any product or crop was selected belong to the first selection, so the
+ * catalog's empty `intervals` erase only those of a `previousName`.
+ */
+const getIntervalChanges = (intervals, previousName) =>
+  previousName === '' ? pickBy(intervals) : intervals;
 
 /** Returns the form changes for a new product: a catalog `product`, or else `typedName`. */
 export const getProductChanges = (values, { product, crop, typedName }) => {
@@ -54,24 +69,30 @@ export const getProductChanges = (values, { product, crop, typedName }) => {
   const snapshot = toProductSnapshot(
     product ?? { tradeName: typedName, ingredients: [], groups: [] },
   );
+  const inferredKind = values.isKindExplicit ? null : inferTreatmentKind(product, crop);
   return {
     ...toFormValues(snapshot),
-    ...getSelectionChanges(values, product, crop),
-    ...readIntervalValues(product, { cropId: values.cropId }),
+    ...getSelectionChanges(values, inferredKind),
+    ...getIntervalChanges(readIntervalValues(product, { cropId: values.cropId }), values.tradeName),
   };
 };
+
+/** Re-entry does not depend on the crop, so a new crop never shortens it. */
+const selectLongerReentry = (formHours, labelHours) =>
+  labelHours === '' || Number(parseInterval(formHours)) > Number(labelHours)
+    ? formHours
+    : labelHours;
 
 /** Returns the form changes for a new crop: a catalog `crop`, or else `typedName`, or none. */
 export const getCropChanges = (values, { product, crop, typedName = '' }) => {
   const cropId = crop?.id ?? '';
   if (cropId === values.cropId && (crop || typedName === values.cropText)) return {};
   const intervals = readIntervalValues(product, { cropId });
+  const inferredKind = values.isKindExplicit && !crop ? null : inferTreatmentKind(product, crop);
   return {
-    ...(product && toFormValues(toProductSnapshot(product))),
-    ...getSelectionChanges(values, product, crop),
-    ...intervals,
-    // Re-entry does not depend on the crop, so one typed from the container stays valid.
-    reentryHours: intervals.reentryHours || values.reentryHours,
+    ...getSelectionChanges(values, inferredKind),
+    ...getIntervalChanges(intervals, values.cropText),
+    reentryHours: selectLongerReentry(values.reentryHours, intervals.reentryHours),
     cropId,
     cropText: crop?.name ?? typedName,
   };
@@ -79,7 +100,7 @@ export const getCropChanges = (values, { product, crop, typedName = '' }) => {
 
 const getDoseChanges = (values, use) => {
   const prefill = getLabelPrefill(use);
-  if (!prefill) return {};
+  if (!prefill || values.dose !== '') return {};
   const keepsQuantity =
     values.treatedQuantity !== '' &&
     getTreatedUnits(prefill.doseUnit).includes(values.treatedUnit) &&
@@ -89,7 +110,10 @@ const getDoseChanges = (values, use) => {
     : { ...prefill, treatedQuantity: '' };
 };
 
-/** Returns the form changes that fill in crop, pest, dose, method and intervals from a label use. */
+/**
+ * Returns the form changes that fill in crop, pest, dose, method and intervals from a label use. A
+ * dose or method that the user typed records what was applied, so it stays.
+ */
 export const getUseChanges = (values, { product, use }) => {
   const crop = { id: use.cropId, name: use.cropName, kind: use.cropKind };
   const cropChanges = getCropChanges(values, { product, crop });
@@ -98,20 +122,29 @@ export const getUseChanges = (values, { product, use }) => {
   const previousIntervals = readIntervalValues(product, values);
   const keepsIntervals =
     use.cropId === values.cropId && isEqual({ reentryHours, ...useIntervals }, previousIntervals);
-  const doseChanges = getDoseChanges(values, use);
+  const clearedValues = clearUse(values);
+  const doseChanges = getDoseChanges({ ...values, ...clearedValues }, use);
   return {
-    ...clearUse(values),
+    ...clearedValues,
     ...cropChanges,
     ...selection,
-    ...(!keepsIntervals && useIntervals),
+    ...(!keepsIntervals && getIntervalChanges(useIntervals, values.cropText)),
     ...doseChanges,
-    ...(use.method && { method: use.method }),
+    method: clearedValues.method || (use.method ?? ''),
     prefilled: { dose: doseChanges.dose, method: use.method },
   };
 };
 
-/** Returns the form changes for a new site, or none. Its area fills an empty area in hectares. */
-export const getSiteChanges = ({ treatedQuantity, treatedUnit }, site) => {
-  const fillsArea = treatedQuantity === '' && treatedUnit === 'ha' && site?.areaHa;
-  return { siteId: site?.id ?? '', ...(fillsArea && { treatedQuantity: site.areaHa }) };
+/** Returns the form changes for a new site, or none. The area follows the site unless it was typed. */
+export const getSiteChanges = (values, site) => {
+  const { treatedQuantity, treatedUnit, prefilledAreaHa } = values;
+  const siteId = site?.id ?? '';
+  const followsSite = treatedUnit === 'ha' && ['', prefilledAreaHa].includes(treatedQuantity);
+  if (siteId === values.siteId || !followsSite) return { siteId };
+  const areaHa = site?.areaHa ?? '';
+  return { siteId, treatedQuantity: areaHa, prefilledAreaHa: areaHa };
 };
+
+/** Returns the form changes for a new client, which has none of the previous client's sites. */
+export const getClientChanges = (values, clientId) =>
+  clientId === values.clientId ? {} : { clientId, ...getSiteChanges(values, null) };

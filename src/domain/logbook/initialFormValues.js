@@ -11,6 +11,7 @@ import {
   readIntervalValues,
   toFormValues,
 } from './formChanges.js';
+import { LABEL_TEXT_FIELDS } from './intervals.js';
 import { toProductSnapshot } from './labelFacts.js';
 import { ENTRY_FORM_COLUMNS } from './rowSchemas.js';
 
@@ -22,6 +23,10 @@ const EMPTY_VALUES = {
   useId: '',
   // The `{dose, method}` that came from the selected use or from the repeated entry.
   prefilled: null,
+  // The area that came from the selected site or from the repeated entry's site.
+  prefilledAreaHa: '',
+  // True once the user has stated `treatmentKind`, which a product then no longer overrides.
+  isKindExplicit: false,
 };
 
 /** The values that describe one occasion, which a repeated entry does not inherit. */
@@ -40,24 +45,35 @@ export const getNewEntryValues = ({ today, clientId, site, product, useId, draft
   const use = product?.uses.find(({ id }) => id === useId);
   if (product) Object.assign(values, getProductChanges(values, { product }));
   if (use) Object.assign(values, getUseChanges(values, { product, use }));
-  Object.assign(values, toFormValues(draft));
-  Object.assign(values, getTreatedUnitChanges(values));
+  if (draft) {
+    Object.assign(values, toFormValues(draft));
+    Object.assign(values, getTreatedUnitChanges(values));
+  }
   return completeAmounts({ ...values, ...getSiteChanges(values, site) });
 };
 
 /** Returns the form values that edit a stored entry, snapshot and intervals unchanged. */
 export const getEditEntryValues = (entry) =>
-  completeAmounts({ ...EMPTY_VALUES, ...toFormValues(pick(entry, Object.keys(EMPTY_VALUES))) });
+  completeAmounts({
+    ...EMPTY_VALUES,
+    ...toFormValues(pick(entry, Object.keys(EMPTY_VALUES))),
+    isKindExplicit: true,
+  });
 
 /**
  * Returns the form values that repeat a stored entry today. The snapshot and the intervals are read
  * again from `product`; an interval that the catalog does not give keeps the entry's value.
  */
-export const getRepeatEntryValues = (entry, { today, product }) => ({
-  ...getEditEntryValues(entry),
-  ...EMPTY_OCCASION_VALUES,
-  ...(product && toFormValues(toProductSnapshot(product))),
-  ...pickBy(readIntervalValues(product, entry)),
-  date: today,
-  prefilled: { dose: entry.dose, method: entry.method },
-});
+export const getRepeatEntryValues = (entry, { today, product }) => {
+  const intervals = readIntervalValues(product, entry);
+  return {
+    ...getEditEntryValues(entry),
+    ...EMPTY_OCCASION_VALUES,
+    ...(product && toFormValues(toProductSnapshot(product))),
+    ...(product && pick(intervals, LABEL_TEXT_FIELDS)),
+    ...pickBy(intervals),
+    date: today,
+    prefilled: { dose: entry.dose, method: entry.method },
+    prefilledAreaHa: entry.siteId ? entry.treatedQuantity : '',
+  };
+};

@@ -10,6 +10,9 @@ export const INTERVAL_FIELDS = [
   'milkWithdrawalDays',
 ];
 
+/** The entry columns that hold the label's own wording of its intervals. */
+export const LABEL_TEXT_FIELDS = ['preHarvestText', 'withdrawalText'];
+
 const REQUIRED_FIELDS = {
   crop: ['reentryHours', 'preHarvestDays'],
   pasture: ['reentryHours', 'grazingDays'],

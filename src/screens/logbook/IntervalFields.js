@@ -9,6 +9,7 @@ import { INTERVAL_KEYWORDS, INTERVAL_NOT_ON_LABEL } from '../../domain/logbook/c
 import {
   getIntervalUnit,
   INTERVAL_FIELDS,
+  LABEL_TEXT_FIELDS,
   listIntervalFields,
 } from '../../domain/logbook/intervals.js';
 import { getIntervalNote } from '../../domain/product/uses.js';
@@ -17,7 +18,7 @@ import { useFormField } from '../../hooks/useFormField.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { formatInterval } from '../../domain/logbook/formatInterval.js';
 
-const WATCHED_FIELDS = [...INTERVAL_FIELDS, 'treatmentKind', 'preHarvestText', 'withdrawalText'];
+const WATCHED_FIELDS = [...INTERVAL_FIELDS, ...LABEL_TEXT_FIELDS, 'treatmentKind'];
 
 const OFFERED_KEYWORDS = {
   reentryHours: [INTERVAL_NOT_ON_LABEL],

@@ -6,6 +6,7 @@ import {
 } from '../../domain/logbook/initialFormValues.js';
 import { getProduct } from '../product/getProduct.js';
 import { getEntry } from './entries.js';
+import { listSites } from './sites.js';
 
 /** Loads `{product, crop}` from the catalog. Each is null when its id is empty or withdrawn. */
 export const loadProductAndCrop = (catalog, { productId, cropId }) =>
@@ -19,6 +20,13 @@ export const loadProductAndCrop = (catalog, { productId, cropId }) =>
 const findOnlyClientId = async (userDb) => {
   const clients = await userDb.query('SELECT id FROM clients LIMIT 2');
   return clients.length === 1 ? clients[0].id : null;
+};
+
+/** Without a `siteId`, a client's only site is selected: an entry left off it would leave it clear. */
+const findInitialSite = async (userDb, clientId, siteId) => {
+  const sites = await listSites(userDb, clientId);
+  if (siteId === undefined && sites.length === 1) return sites[0];
+  return sites.find(({ id }) => id === siteId);
 };
 
 /**
@@ -40,6 +48,6 @@ export const loadEntryFormValues = async (context, params) => {
   const { siteId, useId, draft } = params;
   const { product } = await loadProductAndCrop(catalog, params);
   const clientId = params.clientId ?? (await findOnlyClientId(userDb));
-  const site = siteId && (await userDb.queryOne('SELECT * FROM sites WHERE id = ?', [siteId]));
+  const site = await findInitialSite(userDb, clientId, siteId);
   return getNewEntryValues({ today, clientId, site, product, useId, draft });
 };

@@ -9,7 +9,7 @@ import {
   loadEntryFormValues,
   loadProductAndCrop,
 } from '../../../src/services/logbook/entryFormData.js';
-import { buildClient, buildEntry, insertLogbook } from '../../support/logbookFactory.js';
+import { buildClient, buildEntry, buildSite, insertLogbook } from '../../support/logbookFactory.js';
 import { REAL_PAYLOAD_PATH } from '../../support/paths.js';
 import { createTestContext } from '../../support/testContext.js';
 
@@ -111,6 +111,14 @@ test.each([
 test('no client is preselected when there are several', async () => {
   await insertLogbook(context.userDb, { clients: [buildClient({ id: 'client-2', name: 'Otro' })] });
   expect((await loadEntryFormValues(context, {})).clientId).toBe('');
+});
+
+test.each([
+  [undefined, 'site-1'],
+  [null, ''],
+])('for a client with one site, the siteId param %s selects %j', async (siteId, expectedId) => {
+  await insertLogbook(context.userDb, { sites: [buildSite()] });
+  expect((await loadEntryFormValues(context, { siteId })).siteId).toBe(expectedId);
 });
 
 test('every use in the catalog gives a form that saves a valid stored row', async () => {

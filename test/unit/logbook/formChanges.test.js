@@ -1,10 +1,13 @@
 import {
+  getClientChanges,
   getCropChanges,
   getProductChanges,
   getSiteChanges,
+  getTreatmentKindChanges,
   getUseChanges,
 } from '../../../src/domain/logbook/formChanges.js';
 import {
+  getEditEntryValues,
   getNewEntryValues,
   getRepeatEntryValues,
 } from '../../../src/domain/logbook/initialFormValues.js';
@@ -85,6 +88,13 @@ describe('changing the product', () => {
     });
   });
 
+  test('from none keeps an interval that was typed first', () => {
+    const typedValues = { ...getNewEntryValues({ today }), preHarvestDays: '14' };
+    expect(getProductChanges(typedValues, { product: otherProduct })).not.toHaveProperty(
+      'preHarvestDays',
+    );
+  });
+
   test('to the same product changes nothing', () => {
     expect(getProductChanges(values, { product })).toEqual({});
   });
@@ -105,6 +115,27 @@ describe('changing the crop', () => {
     );
     expect(changes.reentryHours).toBe('48');
   });
+
+  test.each([
+    ['48', '48'],
+    ['4', '12'],
+    ['notOnLabel', '12'],
+  ])('turns the re-entry %j into %j when the label gives 12 h', (reentryHours, expectedHours) => {
+    const changes = getCropChanges({ ...values, reentryHours }, { product, crop: { id: 'papa' } });
+    expect(changes.reentryHours).toBe(expectedHours);
+  });
+
+  test('from none keeps the intervals recorded on a stored entry', () => {
+    const storedValues = getEditEntryValues(buildEntry({ cropText: null, preHarvestDays: '14' }));
+    const changes = getCropChanges(storedValues, { product: null, crop: { id: 'papa' } });
+    expect(changes).not.toHaveProperty('preHarvestDays');
+  });
+
+  test("keeps the entry's product snapshot", () => {
+    expect(getCropChanges(values, { product, crop: { id: 'papa' } })).not.toHaveProperty(
+      'registrationNo',
+    );
+  });
 });
 
 describe('picking a use', () => {
@@ -115,6 +146,22 @@ describe('picking a use', () => {
   test("keeps a typed interval when the label's does not change", () => {
     const changes = getUseChanges({ ...values, preHarvestDays: '10' }, { product, use: uses[0] });
     expect(changes).not.toHaveProperty('preHarvestDays');
+  });
+
+  test("keeps the calculator's dose and unit", () => {
+    const draft = { dose: '1800', doseUnit: 'mL/ha', treatedQuantity: '2' };
+    const draftValues = getNewEntryValues({ today, product, draft });
+    const changes = getUseChanges(draftValues, { product, use: uses[0] });
+    expect({ ...draftValues, ...changes }).toMatchObject(draft);
+  });
+
+  test('keeps a typed method', () => {
+    const changes = getUseChanges({ ...values, method: 'Dron' }, { product, use: uses[1] });
+    expect(changes.method).toBe('Dron');
+  });
+
+  test("replaces the previous use's dose", () => {
+    expect(getUseChanges(values, { product, use: buildUse({ doseMin: '1.5' }) }).dose).toBe('1.5');
   });
 
   test('never pre-fills a dose that was not parsed', () => {
@@ -143,6 +190,21 @@ describe('treatment kind', () => {
     });
   });
 
+  test('a head count from the calculator stays an animal treatment with a product for premises too', () => {
+    const draft = { dose: '2', doseUnit: 'mL/L', treatedQuantity: '85', treatedUnit: 'head' };
+    const changes = getProductChanges(getNewEntryValues({ today, draft }), {
+      product: buildProduct({ scopes: ['urban', 'livestock'] }),
+    });
+    expect(changes.treatmentKind).toBe('animals');
+  });
+
+  test('a product does not override the kind that the user picked', () => {
+    const pastureValues = { ...values, ...getTreatmentKindChanges(values, 'pasture') };
+    expect(getProductChanges(pastureValues, { product: otherProduct }).treatmentKind).toBe(
+      'pasture',
+    );
+  });
+
   test('a livestock product calculated on square metres treats premises', () => {
     const draft = { dose: '10', doseUnit: 'mL/L', treatedUnit: 'm2' };
     expect(getNewEntryValues({ today, product: cattleProduct, draft }).treatmentKind).toBe(
@@ -153,9 +215,24 @@ describe('treatment kind', () => {
 
 describe('picking a site', () => {
   const site = { id: 'site-1', areaHa: '4' };
+  const siteValues = getNewEntryValues({ today, clientId: 'client-1', site });
 
   test('fills an empty area', () => {
-    expect(getSiteChanges(values, site)).toEqual({ siteId: 'site-1', treatedQuantity: '4' });
+    expect(getSiteChanges(values, site)).toMatchObject({ siteId: 'site-1', treatedQuantity: '4' });
+  });
+
+  test.each([
+    ['10', '10'],
+    [null, ''],
+  ])("of %j ha replaces the previous site's area with %j", (areaHa, expectedArea) => {
+    expect(getSiteChanges(siteValues, { id: 'site-2', areaHa }).treatedQuantity).toBe(expectedArea);
+  });
+
+  test('is undone, with its area, by a change of client', () => {
+    expect(getClientChanges(siteValues, 'client-2')).toMatchObject({
+      siteId: '',
+      treatedQuantity: '',
+    });
   });
 
   test.each([{ treatedQuantity: '2' }, { treatedUnit: 'head' }])('leaves %j alone', (changes) => {
@@ -173,6 +250,22 @@ describe('repeating an entry', () => {
 
   test('keeps an interval that the catalog does not give', () => {
     expect(repeatValues.preHarvestDays).toBe('14');
+  });
+
+  test("on another site takes that site's area", () => {
+    const siteValues = getRepeatEntryValues(
+      { ...entry, siteId: 'site-1' },
+      { today, product: null },
+    );
+    expect(getSiteChanges(siteValues, { id: 'site-2', areaHa: '10' }).treatedQuantity).toBe('10');
+  });
+
+  test('drops interval wording that the label no longer has', () => {
+    const sorghumEntry = { ...entry, cropId: 'sorgo', preHarvestText: '14 para grano' };
+    expect(getRepeatEntryValues(sorghumEntry, { today, product })).toMatchObject({
+      preHarvestDays: '30',
+      preHarvestText: '',
+    });
   });
 
   test('never carries its dose to another product', () => {

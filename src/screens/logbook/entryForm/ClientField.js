@@ -2,15 +2,15 @@ import { useEffect, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import ClientPickerSheet from '../../../components/ClientPickerSheet.js';
 import SelectField from '../../../components/SelectField.js';
+import { getClientChanges } from '../../../domain/logbook/formChanges.js';
 import { useClients } from '../../../hooks/logbook/useClients.js';
 import { useFormField } from '../../../hooks/useFormField.js';
 import { useTranslation } from '../../../hooks/useTranslation.js';
 import { applyChanges } from './applyChanges.js';
 import FieldWithAddButton from './FieldWithAddButton.js';
 
-const selectClient = (form, clientId) => {
-  if (clientId !== form.getValues('clientId')) applyChanges(form, { clientId, siteId: '' });
-};
+const selectClient = (form, clientId) =>
+  applyChanges(form, getClientChanges(form.getValues(), clientId));
 
 /** Picks or adds the entry's client. `newClientId` is one that was just added. */
 const ClientField = ({ form, newClientId }) => {
