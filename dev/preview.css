@@ -30,6 +30,16 @@ body,
   overflow: hidden;
 }
 
+/*
+ * Covered screens and inactive tabs are hidden and keep their layout, as on a phone. Under
+ * `display: none` a list measures its rows as empty, and mounts all of them.
+ */
+#root :is([style*='display: none'], [aria-hidden='true']:has([role='heading'])) {
+  display: flex !important;
+  visibility: hidden;
+  content-visibility: hidden;
+}
+
 #panel {
   display: none;
 }

@@ -1,6 +1,8 @@
 import { createPhonePage, launchChromium } from './chromium.js';
 import { startPreviewServer } from './previewServer.js';
 
+export { getVisible, waitForText } from './locators.js';
+
 let browser;
 let cleanupTasks = [];
 let violations = [];
@@ -46,10 +48,3 @@ export const openApp = async (path = '/', { catalogApi, expectedError, ...pageOp
   await page.getByTestId('HomeTab').waitFor({ state: 'attached' });
   return page;
 };
-
-/** Locates the visible elements with `testID`. Screens lower in a stack stay mounted but hidden. */
-export const getVisible = (page, testID) => page.getByTestId(testID).filter({ visible: true });
-
-/** Waits until `locator` is visible and contains `text`, then returns its whole text. */
-export const waitForText = (locator, text) =>
-  locator.filter({ hasText: text, visible: true }).first().innerText();

@@ -1,3 +1,6 @@
-/** Locates the elements with `testID` on the current screen. Other tabs and lower screens stay mounted. */
-export const getVisible = (page, testID) =>
-  page.locator(`[data-testid="${testID}"]:not([aria-hidden="true"] *)`).filter({ visible: true });
+/** Locates the visible elements with `testID`. Screens lower in a stack stay mounted but hidden. */
+export const getVisible = (page, testID) => page.getByTestId(testID).filter({ visible: true });
+
+/** Waits until `locator` is visible and contains `text`, then returns its whole text. */
+export const waitForText = (locator, text) =>
+  locator.filter({ hasText: text, visible: true }).first().innerText();

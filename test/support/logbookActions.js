@@ -4,11 +4,10 @@ import {
   openUserDatabase,
   USER_DATABASE_NAME,
 } from '../../src/services/database/openUserDatabase.js';
+import { getVisible } from './locators.js';
 import { insertLogbook } from './logbookFactory.js';
 import { createNodeSqlite } from './nodeSqlite.js';
 import { createTempDirectory, removeDirectory } from './paths.js';
-
-const locate = (page, testID) => page.getByTestId(testID).filter({ visible: true });
 
 /** Runs in the page: stores a database file where the preview's `sqlite` service reads it. */
 const storeDatabaseFile = ({ name, base64 }) =>
@@ -45,57 +44,57 @@ export const installLogbook = async (page, logbook) => {
   const bytes = fs.readFileSync(path.join(directory, USER_DATABASE_NAME));
   removeDirectory(directory);
   await installUserDatabase(page, bytes);
-  await locate(page, 'SitePreviewList').waitFor();
+  await getVisible(page, 'SitePreviewList').waitFor();
 };
 
 /** Presses Save and waits until the screen `nextTestID` has replaced the form. */
 export const saveForm = async (page, nextTestID) => {
-  const saveButton = await locate(page, 'SaveButton').last().elementHandle();
+  const saveButton = await getVisible(page, 'SaveButton').last().elementHandle();
   await saveButton.click();
   await saveButton.waitForElementState('hidden');
-  await locate(page, nextTestID).last().waitFor();
+  await getVisible(page, nextTestID).last().waitFor();
 };
 
 /** Adds a client from the Logbook tab, which opens it. */
 export const addClient = async (page, name) => {
-  await locate(page, 'AddClientButton').click();
-  await locate(page, 'NameInput').fill(name);
+  await getVisible(page, 'AddClientButton').click();
+  await getVisible(page, 'NameInput').fill(name);
   await saveForm(page, 'ClientDetail');
 };
 
 const searchPicker = async (page, fieldTestID, query) => {
-  await locate(page, 'EntryForm').getByTestId(fieldTestID).click();
-  await locate(page, 'SheetSearchInput').fill(query);
+  await getVisible(page, 'EntryForm').getByTestId(fieldTestID).click();
+  await getVisible(page, 'SheetSearchInput').fill(query);
 };
 
 /** Picks the catalog product `tradeName` in the entry form. */
 export const pickProduct = async (page, tradeName) => {
   await searchPicker(page, 'ProductField', tradeName);
-  await locate(page, 'ProductRow').getByText(tradeName, { exact: true }).first().click();
+  await getVisible(page, 'ProductRow').getByText(tradeName, { exact: true }).first().click();
 };
 
 /** Types a product that is not in the catalog in the entry form. */
 export const typeProduct = async (page, tradeName) => {
   await searchPicker(page, 'ProductField', tradeName);
-  await locate(page, 'UseTypedTextButton').click();
+  await getVisible(page, 'UseTypedTextButton').click();
 };
 
 /** Picks the first label use that matches `query` in the entry form. */
 export const pickLabelUse = async (page, query) => {
   await searchPicker(page, 'LabelUsesButton', query);
-  await locate(page, 'UseOption').first().click();
+  await getVisible(page, 'UseOption').first().click();
 };
 
 /** Sets a date or time field. */
 export const pickDateTime = async (page, fieldTestID, value) => {
-  await locate(page, fieldTestID).click();
-  await locate(page, 'DatePickerInput').fill(value);
-  await locate(page, 'DatePickerConfirm').click();
+  await getVisible(page, fieldTestID).click();
+  await getVisible(page, 'DatePickerInput').fill(value);
+  await getVisible(page, 'DatePickerConfirm').click();
 };
 
 /** Fills text inputs in order, given as `{testID: text}`. */
 export const fillInputs = async (page, textsByTestID) => {
   for (const [testID, text] of Object.entries(textsByTestID)) {
-    await locate(page, testID).fill(text);
+    await getVisible(page, testID).fill(text);
   }
 };

@@ -4,11 +4,7 @@ const MIN_TARGET_SIZE = 44;
 
 /** Runs in the page: lists axe's serious and critical violations. */
 const findAxeViolations = async () => {
-  const { violations } = await window.axe.run(
-    // A phone detaches the screens of inactive tabs; the browser only covers them.
-    { exclude: ['[aria-hidden="true"]'] },
-    { resultTypes: ['violations'], iframes: false },
-  );
+  const { violations } = await window.axe.run({ resultTypes: ['violations'], iframes: false });
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `axe ${id}: ${html.slice(0, 200)}`));
