@@ -1,5 +1,5 @@
 import Scale from 'lucide-react-native/icons/scale';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import IconButton from '../../components/IconButton.js';
 import Screen from '../../components/Screen.js';
 import ScreenHeader from '../../components/ScreenHeader.js';
@@ -17,8 +17,7 @@ const ProductDetailScreen = ({ navigation, route }) => {
   const productQuery = useLocalizedProduct(productId);
   const product = productQuery.data;
   const [isNameHidden, setIsNameHidden] = useState(false);
-  // Deferred, so that the database write does not delay the first paint.
-  useRecordRecentView(useDeferredValue(product?.id, null));
+  useRecordRecentView(product?.id);
 
   return (
     <Screen testID='ProductDetail'>

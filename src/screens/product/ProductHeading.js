@@ -67,7 +67,7 @@ const ProductHeading = ({ product }) => {
 };
 
 const createStyles = (theme) => ({
-  identity: { paddingHorizontal: theme.gutter, paddingBottom: 14 },
+  identity: { paddingHorizontal: theme.gutter, paddingVertical: 12 },
   company: { marginTop: 6 },
   notices: {
     gap: 8,

@@ -49,7 +49,7 @@ test('a residue limit is found by crop, with its source', async () => {
 
 test('an opened product is listed among the recent views', async () => {
   const page = await openProduct('Lannate');
-  await getVisible(page, 'SourceSection').waitFor();
+  await getVisible(page, 'ToxicBand').waitFor();
   await getVisible(page, 'BackButton').click();
   expect(await readText(page, 'ProductRowName')).toBe('Lannate');
 });

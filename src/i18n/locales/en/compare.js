@@ -25,8 +25,8 @@ export default {
   compare_common_crops: 'Crops in common',
   compare_no_common_crops: 'They have no crop in common in the catalog.',
   compare_no_use_table: {
-    one: 'They cannot be compared: %{name} has no use table in the catalog.',
-    other: 'They cannot be compared: neither product has a use table in the catalog.',
+    one: 'They cannot be compared: %{name} has no dose table in the catalog.',
+    other: 'They cannot be compared: neither product has a dose table in the catalog.',
   },
   compare_show_all: 'Show all %{countText} crops',
 };

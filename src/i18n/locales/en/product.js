@@ -37,7 +37,7 @@ export default {
   product_calculate: 'Calculate dose',
   product_log: 'Log application',
   product_choose_pest: 'Against which pest?',
-  product_no_uses_title: 'No use table',
+  product_no_uses_title: 'No dose table',
   product_no_uses_message:
     'The catalog has no doses for this product. Take the one on the container label to calculate or log.',
   product_report_missing: 'Send a sheet or a correction',
@@ -66,7 +66,7 @@ export default {
   product_alternatives: 'Other-group alternatives',
   product_other_products: 'Products for this pest',
   product_alternatives_intro:
-    'To rotate with %{name} (%{groups}). Only products with a use table can appear.',
+    'To rotate with %{name} (%{groups}). Only products with a dose table can appear.',
   product_alternatives_empty:
     'The catalog has no product of another group for this crop and pest. Ask your adviser.',
   product_alternatives_excluded: {
