@@ -1,27 +1,24 @@
 import { getBaseUnit, toBaseValue } from '../dose/amounts.js';
 import { Decimal } from '../dose/decimal.js';
-import { parseDoseFields } from '../dose/doseFields.js';
+import { EMPTY_DOSE_FIELDS, parseDoseFields } from '../dose/doseFields.js';
 import { calculateTotal } from '../dose/total.js';
 import { parseDoseUnit } from '../dose/units.js';
 import { parseDecimal } from '../numbers.js';
 
+/** The entry form values that `parseApplication` reads. */
+export const APPLICATION_FIELDS = [...Object.keys(EMPTY_DOSE_FIELDS), 'waterL'];
+
 /**
- * The entry form values that the total and the water depend on. `totalInputs` is null while the
- * total follows the calculation, and otherwise the `inputsKey` at which the user set it.
- * `waterInputs` is the `{treatedQuantity, treatedUnit}` at which the user set the water.
+ * The values that `getTotalState` reads. `totalInputs` is null while the total follows the
+ * calculation, and otherwise the `inputsKey` at which the user set it.
  */
-export const AMOUNT_FIELDS = [
-  'dose',
-  'doseUnit',
-  'treatedQuantity',
-  'treatedUnit',
-  'liveWeightKg',
-  'waterL',
-  'totalProduct',
-  'totalUnit',
-  'totalInputs',
-  'waterInputs',
-];
+export const TOTAL_FIELDS = [...APPLICATION_FIELDS, 'totalProduct', 'totalUnit', 'totalInputs'];
+
+/**
+ * The values that `getWaterState` reads. `waterInputs` is the `{treatedQuantity, treatedUnit}` at
+ * which the user set the water.
+ */
+export const WATER_FIELDS = [...APPLICATION_FIELDS, 'waterInputs'];
 
 const WATER_SIGNIFICANT_DIGITS = 6;
 

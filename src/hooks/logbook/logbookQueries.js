@@ -9,6 +9,10 @@ export const LOGBOOK_KEY = 'logbook';
 export const useLogbookQuery = (key, fetchData, options) =>
   useUserQuery([LOGBOOK_KEY, ...key], fetchData, { gcTime: 0, ...options });
 
+/** A `useUserQuery` that an open form reads once: the form's own save does not refetch it. */
+export const useFormQuery = (key, fetchData) =>
+  useUserQuery(['logbookForm', ...key], fetchData, { gcTime: 0 });
+
 /** A `useUserMutation` that refetches the logbook queries. */
 export const useLogbookMutation = (writeData, options) =>
   useUserMutation(writeData, { invalidates: [LOGBOOK_KEY], ...options });

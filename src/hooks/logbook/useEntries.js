@@ -10,6 +10,7 @@ import { usePagedQuery } from '../usePagedQuery.js';
 import {
   LOGBOOK_KEY,
   useFormMutation,
+  useFormQuery,
   useLogbookMutation,
   useLogbookQuery,
 } from './logbookQueries.js';
@@ -30,7 +31,7 @@ export const useEntry = (entryId) =>
 
 /** Queries the entry form's initial values for its route `params`. */
 export const useEntryFormValues = (params) =>
-  useLogbookQuery(['entryForm', params], (context) => loadEntryFormValues(context, params));
+  useFormQuery(['values', params], (context) => loadEntryFormValues(context, params));
 
 /** Returns a function that loads the catalog's `{product, crop}` for `{productId, cropId}`. */
 export const useProductAndCropLoader = () => {
@@ -38,13 +39,13 @@ export const useProductAndCropLoader = () => {
   return (ids) => loadProductAndCrop(catalog, ids);
 };
 
-/** Queries `findRepeatedGroup` for a stored or unsaved entry. */
-export const useRepeatedGroup = ({ id, clientId, siteId, date, rotationKeys }) => {
-  const entry = { id, clientId, siteId, date, rotationKeys };
-  return useLogbookQuery(['repeatedGroup', entry], ({ userDb }) =>
-    findRepeatedGroup(userDb, entry),
-  );
-};
+/** Queries `findRepeatedGroup` for a stored entry. */
+export const useRepeatedGroup = (entry) =>
+  useLogbookQuery(['repeatedGroup', entry], ({ userDb }) => findRepeatedGroup(userDb, entry));
+
+/** Queries `findRepeatedGroup` for the form's entry, which must not match itself once it is saved. */
+export const useFormRepeatedGroup = (entry) =>
+  useFormQuery(['repeatedGroup', entry], ({ userDb }) => findRepeatedGroup(userDb, entry));
 
 /** Queries the number of other entries that recording the intervals of `entryId` can complete. */
 export const useSimilarUnknownCount = (entryId) =>

@@ -9,7 +9,7 @@ import Screen from '../../components/Screen.js';
 import ScreenHeader from '../../components/ScreenHeader.js';
 import ScrollBody from '../../components/ScrollBody.js';
 import { joinParts } from '../../domain/product/formatProduct.js';
-import { useDeleteEntry, useEntry } from '../../hooks/logbook/useEntries.js';
+import { useDeleteEntry, useEntry, useRepeatedGroup } from '../../hooks/logbook/useEntries.js';
 import { useSiteStatus } from '../../hooks/logbook/useSites.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import CatalogStatusText from './CatalogStatusText.js';
@@ -36,6 +36,7 @@ const EntryDetail = ({ entry }) => {
   const navigation = useNavigation();
   const { t, formatDate } = useTranslation();
   const siteQuery = useSiteStatus(entry);
+  const { data: repeatedGroup } = useRepeatedGroup(entry);
   const deleteMutation = useDeleteEntry();
   const date = formatDate(entry.date);
 
@@ -65,7 +66,7 @@ const EntryDetail = ({ entry }) => {
         <QueryBoundary query={siteQuery}>
           {(site) => site && <SiteCard site={site} showsClient />}
         </QueryBoundary>
-        <RepeatedGroupNotice entry={entry} />
+        <RepeatedGroupNotice previous={repeatedGroup} />
         <ButtonRow>
           <Button
             variant='outlined'

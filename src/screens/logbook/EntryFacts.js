@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import Card from '../../components/Card.js';
 import DetailField from '../../components/DetailField.js';
 import ValueRow from '../../components/ValueRow.js';
@@ -51,4 +52,4 @@ const EntryFacts = ({ entry }) => {
   );
 };
 
-export default EntryFacts;
+export default memo(EntryFacts);

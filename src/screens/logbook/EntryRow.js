@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { useNavigation } from '@react-navigation/native';
+import isEqual from 'lodash-es/isEqual.js';
 import AppText from '../../components/AppText.js';
 import Touchable from '../../components/Touchable.js';
 import { formatAmount } from '../../domain/dose/amounts.js';
@@ -49,4 +50,5 @@ const createStyles = (theme) => ({
   },
 });
 
-export default memo(EntryRow);
+// A refetch rebuilds every row object, so rows are compared by value.
+export default memo(EntryRow, isEqual);

@@ -19,7 +19,7 @@ const RecordSummary = ({ name, subtitle, children }) => {
 };
 
 const createStyles = (theme) => ({
-  summary: { gap: 14, paddingHorizontal: theme.gutter, paddingBottom: 16 },
+  summary: { gap: 14, paddingHorizontal: theme.gutter, paddingVertical: 16 },
 });
 
 export default RecordSummary;

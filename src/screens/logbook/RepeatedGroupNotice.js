@@ -1,11 +1,9 @@
 import Notice from '../../components/Notice.js';
-import { useRepeatedGroup } from '../../hooks/logbook/useEntries.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 
-/** Says when a stored or unsaved `entry` repeats a resistance group on its site. */
-const RepeatedGroupNotice = ({ entry }) => {
+/** Names the `previous` application of a repeated resistance group: a `findRepeatedGroup` result. */
+const RepeatedGroupNotice = ({ previous }) => {
   const { t, formatDate } = useTranslation();
-  const { data: previous } = useRepeatedGroup(entry);
   if (!previous) return null;
   return (
     <Notice

@@ -84,6 +84,17 @@ test('a cattle treatment asks about meat and milk, not harvest', async () => {
   expect(headerText).not.toMatch(/Harvest|Re-entry/);
 });
 
+test('a known interval still restricts the site after the treatment kind changes', async () => {
+  const page = await openStoredEntry({ date: '2027-01-20', preHarvestDays: '7' });
+  await pressButton(page, 'Edit entry');
+  await getVisible(page, 'TreatmentKindField').click();
+  await page.getByRole('radio', { name: 'Animals' }).click();
+  await saveForm(page, 'EntryDetail');
+  expect(await waitForText(getVisible(page, 'SiteCard'), 'Meat')).toMatch(
+    /No harvest until\s+28 Jan/,
+  );
+});
+
 test('Save pressed twice gives one entry', async () => {
   const page = await openFilledEntry();
   await getVisible(page, 'SaveButton').evaluate((button) => {

@@ -72,7 +72,6 @@ export default {
     one: 'Fill in from the label’s use',
     other: 'Choose from %{countText} label uses',
   },
-  logbook_label_dose: 'Label dose',
   logbook_treatment_kind: 'What did you treat?',
   logbook_treatment_crop: 'Crop',
   logbook_treatment_pasture: 'Pasture',

@@ -79,7 +79,6 @@ export default {
     one: 'Llenar con el uso de la etiqueta',
     other: 'Elegir entre %{countText} usos de la etiqueta',
   },
-  logbook_label_dose: 'Dosis de la etiqueta',
   logbook_treatment_kind: '¿Qué trataste?',
   logbook_treatment_crop: 'Cultivo',
   logbook_treatment_pasture: 'Potrero',

@@ -2,7 +2,6 @@ import { useRef, useState } from 'react';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
-import TextField from '../../../components/TextField.js';
 import { showToast } from '../../../components/ToastHost.js';
 import { toLocalDate } from '../../../domain/dates.js';
 import { AUDIT_TEXT_FIELDS } from '../../../domain/logbook/constants.js';
@@ -13,12 +12,7 @@ import { useAppContext } from '../../../hooks/useAppContext.js';
 import { useTranslation } from '../../../hooks/useTranslation.js';
 import FormScreen from '../FormScreen.js';
 import RecordBoundary from '../RecordBoundary.js';
-import AmountFields from './AmountFields.js';
-import AuditSection from './AuditSection.js';
-import ClientField from './ClientField.js';
-import EntryDateField from './EntryDateField.js';
-import ProductFields from './ProductFields.js';
-import SiteField from './SiteField.js';
+import EntryFields from './EntryFields.js';
 
 /** The pickers at the top of the form, which cannot take focus to reveal their error. */
 const PICKER_FIELDS = ['clientId', 'date', 'tradeName', 'cropText'];
@@ -66,7 +60,6 @@ const EntryForm = ({ title, initialValues, entryId, newClientId, newSite }) => {
     resolver: (values, ...rest) =>
       zodResolver(createEntrySchema(values, toLocalDate(clock.now())))(values, ...rest),
   });
-  const { control } = form;
 
   const handleSaved = (savedId) => {
     if (entryId) navigation.goBack();
@@ -91,35 +84,13 @@ const EntryForm = ({ title, initialValues, entryId, newClientId, newSite }) => {
       scrollRef={scrollRef}
       testID='EntryForm'
     >
-      <ClientField form={form} newClientId={newClientId} />
-      <SiteField form={form} newSite={newSite} />
-      <EntryDateField control={control} />
-      <ProductFields form={form} entryId={entryId} />
-      <AmountFields form={form} isStored={Boolean(entryId)} />
-      <TextField
-        control={control}
-        name='method'
-        label={t('logbook_field_method')}
-        testID='MethodInput'
-      />
-      <TextField
-        control={control}
-        name='applicator'
-        label={t('logbook_field_applicator')}
-        autoCapitalize='words'
-        testID='ApplicatorInput'
-      />
-      <AuditSection
-        control={control}
-        isOpen={isAuditOpen}
-        onToggle={() => setIsAuditOpen(!isAuditOpen)}
-      />
-      <TextField
-        control={control}
-        name='notes'
-        label={t('logbook_notes')}
-        multiline
-        testID='NotesInput'
+      <EntryFields
+        form={form}
+        entryId={entryId}
+        newClientId={newClientId}
+        newSite={newSite}
+        isAuditOpen={isAuditOpen}
+        onAuditOpenChange={setIsAuditOpen}
       />
     </FormScreen>
   );

@@ -5,11 +5,11 @@ import Chip from '../../../components/Chip.js';
 import LabelUseSheet from '../../../components/LabelUseSheet.js';
 import { useTranslation } from '../../../hooks/useTranslation.js';
 
-/** Offers the label's `uses` in a sheet. Renders nothing when there is none. */
+/** Offers the label's `uses` in a sheet. Renders nothing when none is left to choose. */
 const LabelUsePicker = ({ uses, selectedId, onSelect }) => {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  if (uses.length === 0) return null;
+  if (uses.every(({ id }) => id === selectedId)) return null;
 
   const handleOpen = () => {
     Keyboard.dismiss();

@@ -15,7 +15,10 @@ import {
 import { listIntervalFields } from '../../../domain/logbook/intervals.js';
 import { listCropUses } from '../../../domain/logbook/labelFacts.js';
 import { joinParts } from '../../../domain/product/formatProduct.js';
-import { useProductAndCropLoader } from '../../../hooks/logbook/useEntries.js';
+import {
+  useFormRepeatedGroup,
+  useProductAndCropLoader,
+} from '../../../hooks/logbook/useEntries.js';
 import { useFormValues } from '../../../hooks/logbook/useFormValues.js';
 import { useProduct } from '../../../hooks/product/useProduct.js';
 import { useFormField } from '../../../hooks/useFormField.js';
@@ -24,17 +27,8 @@ import RepeatedGroupNotice from '../RepeatedGroupNotice.js';
 import { applyChanges } from './applyChanges.js';
 import LabelUsePicker from './LabelUsePicker.js';
 
-const WATCHED_FIELDS = [
-  'clientId',
-  'siteId',
-  'date',
-  'productId',
-  'ingredients',
-  'rotationKeys',
-  'cropId',
-  'useId',
-  'treatmentKind',
-];
+const WATCHED_FIELDS = ['productId', 'ingredients', 'cropId', 'useId', 'treatmentKind'];
+const ROTATION_FIELDS = ['clientId', 'siteId', 'date', 'rotationKeys'];
 
 /** The product, the crop, the label's uses for both, the pest and the treatment kind. */
 const ProductFields = ({ form, entryId }) => {
@@ -89,7 +83,7 @@ const ProductFields = ({ form, entryId }) => {
         onPress={() => setOpenPicker('product')}
         testID='ProductField'
       />
-      <RepeatedGroupNotice entry={{ ...values, id: entryId }} />
+      <LiveRepeatedGroupNotice control={control} entryId={entryId} />
       <SelectField
         label={t('logbook_crop')}
         valueText={cropText}
@@ -133,6 +127,12 @@ const ProductFields = ({ form, entryId }) => {
       />
     </>
   );
+};
+
+const LiveRepeatedGroupNotice = ({ control, entryId }) => {
+  const values = useFormValues(control, ROTATION_FIELDS);
+  const { data: previous } = useFormRepeatedGroup({ ...values, id: entryId });
+  return <RepeatedGroupNotice previous={previous} />;
 };
 
 export default ProductFields;

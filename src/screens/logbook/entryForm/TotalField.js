@@ -6,34 +6,24 @@ import OptionField from '../../../components/OptionField.js';
 import TextField from '../../../components/TextField.js';
 import { AMOUNT_UNITS } from '../../../domain/catalog/constants.js';
 import { formatAmount, getBaseUnit } from '../../../domain/dose/amounts.js';
-import { getTotalState } from '../../../domain/logbook/formAmounts.js';
+import { parseDoseUnit } from '../../../domain/dose/units.js';
+import { getTotalState, TOTAL_FIELDS } from '../../../domain/logbook/formAmounts.js';
+import { useFormValues } from '../../../hooks/logbook/useFormValues.js';
 import { useTranslation } from '../../../hooks/useTranslation.js';
 import AmountChoiceNotice from './AmountChoiceNotice.js';
 import { applyChanges } from './applyChanges.js';
 
-/**
- * The total product. It follows the calculation until the user types over it; after that, a change
- * of its inputs asks which total is right. The recalculation of a stored total is announced.
- */
-const TotalField = ({ form, values, isStored }) => {
+const UNIT_FIELDS = ['doseUnit', 'totalUnit'];
+
+/** The total product. It follows the calculation until the user types over it. */
+const TotalField = ({ form, isStored }) => {
   const { t } = useTranslation();
-  const { calculated, current, inputsKey, amountUnit, hasValidUnit, isOverridden, isStale } =
-    getTotalState(values);
-  const [storedTotal] = useState(isStored ? current : null);
-  const followsCalculation = values.totalInputs === null;
-  const isRecalculated =
-    followsCalculation && storedTotal && current && !isEqual(storedTotal, current);
-  const totalProduct = calculated?.value ?? '';
-  const totalUnit = calculated?.unit ?? amountUnit;
-  const unitOptions = AMOUNT_UNITS.filter(
-    (unit) => getBaseUnit(unit) === getBaseUnit(amountUnit),
-  ).map((unit) => ({ value: unit, label: unit }));
+  const { doseUnit, totalUnit } = useFormValues(form.control, UNIT_FIELDS);
+  const baseUnit = getBaseUnit(parseDoseUnit(doseUnit).amountUnit);
+  const units = AMOUNT_UNITS.filter((unit) => getBaseUnit(unit) === baseUnit);
 
-  useEffect(() => {
-    if (followsCalculation) applyChanges(form, { totalProduct, totalUnit });
-  }, [form, followsCalculation, totalProduct, totalUnit]);
-
-  const overrideTotal = (changes) => applyChanges(form, { totalInputs: inputsKey, ...changes });
+  const overrideTotal = (changes) =>
+    applyChanges(form, { totalInputs: getTotalState(form.getValues()).inputsKey, ...changes });
 
   return (
     <>
@@ -50,13 +40,40 @@ const TotalField = ({ form, values, isStored }) => {
         />
         <OptionField
           label={t('dose_unit')}
-          options={unitOptions}
-          value={values.totalUnit}
+          options={units.map((unit) => ({ value: unit, label: unit }))}
+          value={totalUnit}
           onChange={(unit) => overrideTotal({ totalUnit: unit })}
           style={styles.unit}
           testID='TotalUnitField'
         />
       </View>
+      <CalculatedTotal form={form} isStored={isStored} onOverride={overrideTotal} />
+    </>
+  );
+};
+
+/**
+ * Writes the calculated total to the form, and announces it when it replaces a stored one. When the
+ * inputs of a typed total change, it asks which total is right.
+ */
+const CalculatedTotal = ({ form, isStored, onOverride }) => {
+  const { t } = useTranslation();
+  const values = useFormValues(form.control, TOTAL_FIELDS);
+  const { calculated, current, amountUnit, hasValidUnit, isOverridden, isStale } =
+    getTotalState(values);
+  const [storedTotal] = useState(isStored ? current : null);
+  const followsCalculation = values.totalInputs === null;
+  const isRecalculated =
+    followsCalculation && storedTotal && current && !isEqual(storedTotal, current);
+  const totalProduct = calculated?.value ?? '';
+  const totalUnit = calculated?.unit ?? amountUnit;
+
+  useEffect(() => {
+    if (followsCalculation) applyChanges(form, { totalProduct, totalUnit });
+  }, [form, followsCalculation, totalProduct, totalUnit]);
+
+  return (
+    <>
       {isRecalculated && (
         <Notice
           role='alert'
@@ -70,7 +87,7 @@ const TotalField = ({ form, values, isStored }) => {
           message={t(isStale ? 'logbook_total_stale' : 'logbook_total_differs')}
           currentAmount={isStale && hasValidUnit && formatAmount(current)}
           calculatedAmount={calculated && formatAmount(calculated)}
-          onKeep={() => overrideTotal({ totalProduct: current.value })}
+          onKeep={() => onOverride({ totalProduct: current.value })}
           onUse={() => applyChanges(form, { totalInputs: null })}
           testID='TotalNotice'
         />

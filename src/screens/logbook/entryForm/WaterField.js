@@ -1,39 +1,50 @@
+import { useWatch } from 'react-hook-form';
 import TextField from '../../../components/TextField.js';
 import { formatLitres } from '../../../domain/dose/amounts.js';
 import { getDoseBasis } from '../../../domain/dose/units.js';
-import { getWaterState } from '../../../domain/logbook/formAmounts.js';
+import { getWaterState, WATER_FIELDS } from '../../../domain/logbook/formAmounts.js';
+import { useFormValues } from '../../../hooks/logbook/useFormValues.js';
 import { useTranslation } from '../../../hooks/useTranslation.js';
 import AmountChoiceNotice from './AmountChoiceNotice.js';
 import { applyChanges } from './applyChanges.js';
 
 /** The water of the whole application. It asks again when the treated quantity changes. */
-const WaterField = ({ form, values }) => {
+const WaterField = ({ form }) => {
   const { t } = useTranslation();
-  const { inputs: waterInputs, waterL, scaledL, isStale } = getWaterState(values);
+  const doseUnit = useWatch({ control: form.control, name: 'doseUnit', exact: true });
+  const confirmWater = (changes) =>
+    applyChanges(form, { waterInputs: getWaterState(form.getValues()).inputs, ...changes });
   return (
     <>
       <TextField
         control={form.control}
         name='waterL'
         label={t('logbook_water')}
-        hint={getDoseBasis(values.doseUnit) === 'water' ? t('logbook_water_hint') : undefined}
+        hint={getDoseBasis(doseUnit) === 'water' ? t('logbook_water_hint') : undefined}
         suffix='L'
         inputMode='decimal'
-        onChangeText={() => applyChanges(form, { waterInputs })}
+        onChangeText={() => confirmWater()}
         testID='WaterInput'
       />
-      {isStale && (
-        <AmountChoiceNotice
-          kind='warning'
-          message={t('logbook_water_stale')}
-          currentAmount={formatLitres(waterL)}
-          calculatedAmount={scaledL && formatLitres(scaledL)}
-          onKeep={() => applyChanges(form, { waterL, waterInputs })}
-          onUse={() => applyChanges(form, { waterL: scaledL, waterInputs })}
-          testID='WaterNotice'
-        />
-      )}
+      <StaleWaterNotice control={form.control} onConfirm={confirmWater} />
     </>
+  );
+};
+
+const StaleWaterNotice = ({ control, onConfirm }) => {
+  const { t } = useTranslation();
+  const { waterL, scaledL, isStale } = getWaterState(useFormValues(control, WATER_FIELDS));
+  if (!isStale) return null;
+  return (
+    <AmountChoiceNotice
+      kind='warning'
+      message={t('logbook_water_stale')}
+      currentAmount={formatLitres(waterL)}
+      calculatedAmount={scaledL && formatLitres(scaledL)}
+      onKeep={() => onConfirm({ waterL })}
+      onUse={() => onConfirm({ waterL: scaledL })}
+      testID='WaterNotice'
+    />
   );
 };
 

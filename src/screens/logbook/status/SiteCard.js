@@ -1,5 +1,7 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
+import isEqual from 'lodash-es/isEqual.js';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import AppText from '../../../components/AppText.js';
 import Card from '../../../components/Card.js';
@@ -52,4 +54,5 @@ const styles = StyleSheet.create({
   title: { flexShrink: 1 },
 });
 
-export default SiteCard;
+// Each save and each minute rebuilds every status object, so sites are compared by value.
+export default memo(SiteCard, isEqual);
