@@ -110,7 +110,13 @@ const LiveCount = ({ countQuery, testID }) => {
   const styles = useStyles(createStyles);
   const { t } = useTranslation();
   return (
-    <AppText aria-live='polite' variant='row' font='bold' style={styles.count} testID={testID}>
+    <AppText
+      accessibilityLiveRegion='polite'
+      variant='row'
+      font='bold'
+      style={styles.count}
+      testID={testID}
+    >
       {formatCount(t, countQuery)}
     </AppText>
   );
