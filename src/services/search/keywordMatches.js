@@ -1,3 +1,4 @@
+import differenceBy from 'lodash-es/differenceBy.js';
 import sortBy from 'lodash-es/sortBy.js';
 import { join, raw, sqltag as sql } from 'sql-template-tag';
 import { buildPrefixSql, runQuery, selectProductsByName } from './searchSql.js';
@@ -25,22 +26,29 @@ const joinAlternatives = (conditions) => {
 /**
  * Adds `entityIds` to each keyword: by kind, a subquery of the entities with a word that starts with
  * it. Kinds without a match are left out. A keyword that is a crop's whole name selects crops by
- * that whole word, so that `papa` does not select papaya.
+ * that whole word, so that `papa` does not select papaya. A crop name of several words is added as
+ * one more keyword, so that `pulgon tomate verde` is not read as pulgón verde on any tomato.
  */
-const resolveKeywords = async (catalog, keywords) => {
+const resolveKeywords = async (catalog, { keywords, phraseKeys }) => {
   const selects = keywords.map(
     ({ stem }) => sql`SELECT DISTINCT ${stem} AS stem, kind,
       EXISTS (SELECT 1 FROM searchTerms WHERE kind = 'crop' AND searchKey = ${stem}) AS isCropName
     FROM termWords WHERE ${buildPrefixSql('word', stem)}`,
   );
-  const rows = await runQuery(catalog, join(selects, ' UNION ALL '));
+  const cropPhraseSelect = sql`SELECT searchKey, kind, 1 FROM searchTerms
+    WHERE kind = 'crop' AND searchKey IN (${join(phraseKeys)}) AND searchWords GLOB ' * *'`;
+  const rows = await runQuery(catalog, join([...selects, cropPhraseSelect], ' UNION ALL '));
+  const cropPhrases = differenceBy(rows, keywords, 'stem').map(({ stem }) => ({
+    stem,
+    isPhrase: true,
+  }));
 
   const selectEntityIds = ({ stem, kind, isCropName }) => {
     const condition =
       kind === 'crop' && isCropName ? sql`word = ${stem}` : buildPrefixSql('word', stem);
     return [kind, sql`(SELECT entityId FROM termWords WHERE ${condition} AND kind = ${kind})`];
   };
-  return keywords.map((keyword) => ({
+  return [...keywords, ...cropPhrases].map((keyword) => ({
     ...keyword,
     entityIds: Object.fromEntries(
       rows.filter((row) => row.stem === keyword.stem).map(selectEntityIds),
@@ -80,7 +88,8 @@ const buildNamedUseCondition = (keywords, kind) =>
       ),
   );
 
-const canBeAnchor = ({ stem, type }) => !type && stem.length >= MIN_ANCHOR_LENGTH;
+const canBeAnchor = ({ stem, type, isPhrase }) =>
+  !type && !isPhrase && stem.length >= MIN_ANCHOR_LENGTH;
 
 /** Selects the products that match the keyword that is likely to match the fewest. */
 const selectCandidates = (keywords) => {
@@ -104,9 +113,9 @@ const selectCandidates = (keywords) => {
  *   that contains the query. The others are conditions on `products`, `records` and, unless
  *   `namesCrop` and `namesPest` are null, `uses`. Null when no keyword is specific enough.
  */
-export const buildKeywordMatch = async (catalog, parsedKeywords) => {
-  if (!parsedKeywords.some(canBeAnchor)) return null;
-  const keywords = await resolveKeywords(catalog, parsedKeywords);
+export const buildKeywordMatch = async (catalog, query) => {
+  if (!query.keywords.some(canBeAnchor)) return null;
+  const keywords = await resolveKeywords(catalog, query);
   return {
     candidates: selectCandidates(keywords),
     condition: join(keywords.map(buildKeywordCondition), ' AND '),

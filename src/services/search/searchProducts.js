@@ -69,6 +69,6 @@ export const searchProducts = async (catalog, text, page) => {
     const prefixMatches = await queryProductPage(catalog, selectByNamePrefix(query), page);
     if (prefixMatches.length === page.limit) return prefixMatches;
   }
-  const keywordMatch = await buildKeywordMatch(catalog, query.keywords);
+  const keywordMatch = await buildKeywordMatch(catalog, query);
   return queryProductPage(catalog, selectByAnyField(query, keywordMatch), page);
 };

@@ -102,6 +102,11 @@ describe('several words', () => {
     expect(await findProducts('decis forte cogollero cebolla')).toEqual([]);
   });
 
+  test('the words of a crop name are not split between a crop and a pest', async () => {
+    const products = await findProducts('pulgón en tomate verde');
+    expect(getDistinctValues(products, 'cropId')).toEqual(['tomate-de-cascara']);
+  });
+
   test('the words of a name need not be adjacent', async () => {
     expect(await findProducts('faena 360')).toMatchObject([
       { tradeName: 'Faena Fuerte con Transorb 360' },
