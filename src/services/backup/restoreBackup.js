@@ -5,6 +5,7 @@ import { isNewerRow, resolveEntryReferences } from '../../domain/backup/merge.js
 import { deriveEntryColumns } from '../../domain/logbook/derivedColumns.js';
 import { createTimeSlicer } from '../createTimeSlicer.js';
 import { buildPlaceholders, insertRows } from '../database/sql.js';
+import { updateRow } from '../logbook/saveRow.js';
 import { archiveUserDataIfDamaged } from './backupStatus.js';
 import { restoreClientsAndSites } from './restoreClientsAndSites.js';
 
@@ -42,6 +43,27 @@ const restoreRows = async (transaction, tableName, backupRows, toStoredRow = ide
 };
 
 /**
+ * Returns to a restored site the entries that lost it when it was deleted, which does not change
+ * their `updatedAt`. Resolves to their count.
+ */
+const restoreSiteReferences = async (transaction, backupEntries, merged) => {
+  const localRows = await transaction.query(
+    'SELECT id, updatedAt FROM logEntries WHERE siteId IS NULL',
+  );
+  const updateTimesById = new Map(localRows.map(({ id, updatedAt }) => [id, updatedAt]));
+  const entries = backupEntries.filter(
+    ({ id, siteId, updatedAt }) => siteId !== null && updateTimesById.get(id) === updatedAt,
+  );
+  for (const entry of entries) {
+    await updateRow(transaction, 'logEntries', {
+      id: entry.id,
+      ...resolveEntryReferences(entry, merged),
+    });
+  }
+  return entries.length;
+};
+
+/**
  * Merges a backup into the user's data in one transaction, after archiving a damaged database.
  * Resolves to the number of rows added or updated in each table but `recentViews`.
  * @param {object} context - The app context.
@@ -59,9 +81,16 @@ export const restoreBackup = async (context, { tables }) => {
     if ((await restoreRows(transaction, 'recentViews', tables.recentViews)) > 0) {
       await transaction.execute(REORDER_RECENT_VIEWS_SQL);
     }
+    const writtenCount = await restoreRows(
+      transaction,
+      'logEntries',
+      tables.logEntries,
+      toStoredEntry,
+    );
+    const relinkedCount = await restoreSiteReferences(transaction, tables.logEntries, merged);
     return {
       ...changeCounts,
-      logEntries: await restoreRows(transaction, 'logEntries', tables.logEntries, toStoredEntry),
+      logEntries: writtenCount + relinkedCount,
       calcPresets: await restoreRows(transaction, 'calcPresets', tables.calcPresets),
       favourites: await restoreRows(transaction, 'favourites', tables.favourites),
     };

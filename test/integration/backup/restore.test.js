@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import { parseBackup } from '../../../src/domain/backup/parseBackup.js';
 import { restoreBackup } from '../../../src/services/backup/restoreBackup.js';
+import { deleteSite } from '../../../src/services/logbook/sites.js';
 import { buildBackupText } from '../../support/backupText.js';
 import { buildClient, buildEntry, buildSite } from '../../support/logbookFactory.js';
 import { interceptStatements } from '../../support/sqliteFaults.js';
@@ -73,6 +74,23 @@ test('restores the frozen version 1 file', async () => {
 test('keeps a newer local edit', async () => {
   const localData = buildEditedData('Local', LATER);
   expect(await mergeUserData(localData, buildEditedData('Respaldo', EARLIER))).toEqual(localData);
+});
+
+test('a deleted site returns with its entries', async () => {
+  const context = await createTestContext();
+  await insertUserData(context.userDb, SAMPLE_USER_DATA);
+  await deleteSite(context, 'site-1');
+  await restoreBackup(context, await buildBackup(SAMPLE_USER_DATA));
+  expect(await dumpUserData(context.userDb)).toEqual(SAMPLE_USER_DATA);
+});
+
+test('an entry that the user removed from its site stays without one', async () => {
+  const parents = { clients: [buildClient()], sites: [buildSite()] };
+  const { logEntries } = await mergeUserData(
+    { ...parents, logEntries: [buildEntry({ siteId: null, updatedAt: LATER })] },
+    { ...parents, logEntries: [buildEntry({ siteId: 'site-1' })] },
+  );
+  expect(logEntries[0].siteId).toBeNull();
 });
 
 test('applies a newer edit from the backup', async () => {
