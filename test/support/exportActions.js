@@ -6,11 +6,11 @@ import { getVisible } from './browserApp.js';
 export const SANDBOX_ERROR = /Blocked script execution in 'about:srcdoc'/;
 
 /** Shares the CSV from the export screen, and returns its `fileName` and parsed `records`. */
-export const exportCsv = async (page) => {
+export const exportCsv = async (page, pressButton = (locator) => locator.click()) => {
   await page.getByRole('radio', { name: 'CSV' }).click();
   const [download] = await Promise.all([
     page.waitForEvent('download'),
-    getVisible(page, 'CreateExportButton').click(),
+    pressButton(getVisible(page, 'CreateExportButton')),
   ]);
   const text = fs.readFileSync(await download.path(), 'utf8');
   const { data: records } = Papa.parse(text, { header: true, skipEmptyLines: true });

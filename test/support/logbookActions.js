@@ -98,3 +98,10 @@ export const fillInputs = async (page, textsByTestID) => {
     await getVisible(page, testID).fill(text);
   }
 };
+
+/** Presses a button twice within one task, before it can re-render as disabled. */
+export const pressTwice = (locator) =>
+  locator.evaluate((button) => {
+    button.click();
+    button.click();
+  });

@@ -5,6 +5,7 @@ import { restoreBackup } from '../../services/backup/restoreBackup.js';
 import { saveBackup } from '../../services/backup/saveBackup.js';
 import { useUserMutation, useUserQuery } from '../queries.js';
 import { useAppContext } from '../useAppContext.js';
+import { useExclusiveMutation } from '../useExclusiveMutation.js';
 
 const STATUS_KEY = ['backupStatus'];
 
@@ -15,7 +16,8 @@ const RESTORE_OPTIONS = { gcTime: 0, meta: { isErrorHandled: true } };
 export const useBackupStatus = () => useUserQuery(STATUS_KEY, getBackupStatus, { gcTime: 0 });
 
 /** Returns the mutation that writes and shares a backup. It takes `{fileNamePrefix, title}`. */
-export const useSaveBackup = () => useUserMutation(saveBackup, { invalidates: STATUS_KEY });
+export const useSaveBackup = () =>
+  useExclusiveMutation(useUserMutation(saveBackup, { invalidates: STATUS_KEY }));
 
 /** Returns the mutation that picks and verifies a file. Its `data` is the backup, or null. */
 export const usePickBackup = () => {

@@ -3,6 +3,7 @@ import { countExportEntries, getFullRange } from '../../services/export/exportEn
 import { createExportFile } from '../../services/export/createExportFile.js';
 import { useLogbookQuery } from '../logbook/logbookQueries.js';
 import { useAppContext } from '../useAppContext.js';
+import { useExclusiveMutation } from '../useExclusiveMutation.js';
 import { useTranslation } from '../useTranslation.js';
 
 /** Queries `countExportEntries`. The previous result is placeholder data while `filter` changes. */
@@ -22,10 +23,11 @@ export const useFullRange = (clientId) =>
 export const useCreateExportFile = () => {
   const context = useAppContext();
   const translator = useTranslation();
-  return useMutation({
+  const mutation = useMutation({
     mutationFn: (request) => createExportFile(context, request, translator),
     meta: { isErrorHandled: true },
   });
+  return useExclusiveMutation(mutation);
 };
 
 /** Returns the mutation that opens the share sheet. Cancelling succeeds; the caller shows errors. */

@@ -1,14 +1,15 @@
 import { getVisible, openApp, waitForText } from '../../support/browserApp.js';
 import { fillMix, readResult, selectLabelUse } from '../../support/calculatorActions.js';
+import { pressTwice } from '../../support/logbookActions.js';
 
 /** Saves a preset of Decis Forte at 130 mL/ha on 3 ha, then relaunches the calculator. */
-const openWithPreset = async () => {
+const openWithPreset = async (pressButton = (locator) => locator.click()) => {
   const page = await openApp('/calculator');
   await selectLabelUse(page, 'Decis Forte', 'maiz cogollero');
   await fillMix(page, '130', '3', '300', '15');
   await getVisible(page, 'SavePresetButton').click();
   await getVisible(page, 'PresetNameInput').fill('Mochila');
-  await getVisible(page, 'ConfirmPresetButton').click();
+  await pressButton(getVisible(page, 'ConfirmPresetButton'));
   await waitForText(getVisible(page, 'Toast'), 'Mezcla guardada');
   await page.reload();
   return page;
@@ -34,6 +35,13 @@ test('a preset loads its values and its product', async () => {
   await selectPreset(page);
   expect(await readResult(page, '130 mL/ha para 3 ha')).toContain('6.5 mL en 15 L');
   expect(await readProduct(page)).toBe('Decis Forte');
+});
+
+test('Save pressed twice stores one preset', async () => {
+  const page = await openWithPreset(pressTwice);
+  await getVisible(page, 'PresetsButton').click();
+  await waitForText(getVisible(page, 'PresetRow'), 'Mochila');
+  expect(await getVisible(page, 'PresetRow').count()).toBe(1);
 });
 
 test("another product's preset can load without its dose", async () => {

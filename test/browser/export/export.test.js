@@ -7,6 +7,7 @@ import {
   installLogbook,
   pickDateTime,
   pickProduct,
+  pressTwice,
   saveForm,
 } from '../../support/logbookActions.js';
 import { buildClient, buildEntry, buildLogbook } from '../../support/logbookFactory.js';
@@ -49,6 +50,11 @@ test("acceptance check 8: a new client's entry is the one data row of this month
     fileName: 'bitacora-rancho-norte-2027-01-01-2027-01-31.csv',
     records: [{ Fecha: '2027-01-31', Cliente: 'Rancho Norte', Producto: 'Decis Forte' }],
   });
+});
+
+test('Share pressed twice writes each entry once', async () => {
+  const page = await openExport({ entries: [buildEntry()] });
+  expect((await exportCsv(page, pressTwice)).records).toHaveLength(1);
 });
 
 test('an empty range is refused', async () => {

@@ -6,6 +6,7 @@ import {
   pickDateTime,
   pickLabelUse,
   pickProduct,
+  pressTwice,
   saveForm,
   typeProduct,
 } from '../../support/logbookActions.js';
@@ -97,10 +98,7 @@ test('a known interval still restricts the site after the treatment kind changes
 
 test('Save pressed twice gives one entry', async () => {
   const page = await openFilledEntry();
-  await getVisible(page, 'SaveButton').evaluate((button) => {
-    button.click();
-    button.click();
-  });
+  await pressTwice(getVisible(page, 'SaveButton'));
   await getVisible(page, 'ViewClientButton').click();
   expect(await waitForText(page.getByTestId('ClientDetail'), 'Not in the catalog')).toContain(
     '1 entry',
