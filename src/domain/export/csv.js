@@ -2,8 +2,10 @@ import memoize from 'lodash-es/memoize.js';
 import Papa from 'papaparse';
 import { TOX_CATEGORIES } from '../catalog/constants.js';
 import { formatDoseUnit, TREATED_UNITS } from '../dose/units.js';
-import { INTERVAL_FIELDS, isNumericInterval, listUnknownFields } from '../logbook/intervals.js';
-import { formatToxicity, getIntervalLabelText } from './entryText.js';
+import { hasIntervalField, INTERVAL_FIELDS, isNumericInterval } from '../logbook/intervals.js';
+import { formatEntryInterval } from '../product/formatInterval.js';
+import { getIntervalNote } from '../product/uses.js';
+import { formatToxicity } from './formatToxicity.js';
 
 const NEWLINE = '\r\n';
 /** Papa Parse's default pattern misses a formula that contains a line break or follows a space. */
@@ -12,8 +14,8 @@ const FORMULA_PATTERN = /^(\s*[=+\-@]|[\t\r])/;
 /** A numeric interval stays a number. An interval that does not apply to the entry is blank. */
 const formatIntervalCell = (entry, field, t) => {
   const value = entry[field];
-  if (value) return isNumericInterval(value) ? value : t(`logbook_interval_${value}`);
-  return listUnknownFields(entry).includes(field) ? t('logbook_interval_unknown') : null;
+  if (isNumericInterval(value)) return value;
+  return hasIntervalField(entry, field) ? formatEntryInterval(t, field, value) : null;
 };
 
 const buildLookup = (keys, getText) => Object.fromEntries(keys.map((key) => [key, getText(key)]));
@@ -31,7 +33,7 @@ const createColumns = (t) => {
     ['logbook_crop', (entry) => entry.cropText],
     ['logbook_field_variety', (entry) => entry.variety],
     ['logbook_field_pestText', (entry) => entry.pestText],
-    ['logbook_product', (entry) => entry.tradeName],
+    ['product', (entry) => entry.tradeName],
     [
       'export_product_source',
       (entry) => t(entry.productId ? 'export_from_catalog' : 'logbook_not_in_catalog'),
@@ -47,14 +49,14 @@ const createColumns = (t) => {
     ['export_treated_quantity', (entry) => entry.treatedQuantity],
     ['export_treated_unit', (entry) => treatedUnits[entry.treatedUnit]],
     ['export_live_weight', (entry) => entry.liveWeightKg],
-    ['logbook_total', (entry) => entry.totalProduct],
+    ['dose_total', (entry) => entry.totalProduct],
     ['export_total_unit', (entry) => entry.totalUnit],
     ['export_water', (entry) => entry.waterL],
     ...INTERVAL_FIELDS.map((field) => [
       `export_${field}`,
       (entry) => formatIntervalCell(entry, field, t),
     ]),
-    ['export_interval_text', getIntervalLabelText],
+    ['export_interval_text', getIntervalNote],
     ['logbook_field_method', (entry) => entry.method],
     ['logbook_field_equipment', (entry) => entry.equipment],
     ['logbook_field_weather', (entry) => entry.weather],

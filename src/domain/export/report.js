@@ -2,7 +2,7 @@ import escape from 'lodash-es/escape.js';
 import groupBy from 'lodash-es/groupBy.js';
 import partition from 'lodash-es/partition.js';
 import { sortByName } from '../logbook/sortByName.js';
-import { joinPresent } from './entryText.js';
+import { joinParts } from '../product/formatProduct.js';
 import { calculateProductTotals } from './productTotals.js';
 import { ENTRY_COLUMNS, formatEntryNote, TOTAL_COLUMNS } from './reportColumns.js';
 import { paginateRows, REPORT_CSS, REPORT_HEADER_HEIGHT } from './reportLayout.js';
@@ -66,8 +66,8 @@ export const buildReportHtml = (report, translator) => {
   const { clientName, startDate, endDate, createdAt, entries } = report;
   const { t, language, formatDate, formatDateTime } = translator;
   const period = `${formatDate(startDate)} – ${formatDate(endDate)}`;
-  const caption = joinPresent([clientName, period]);
-  const summary = joinPresent([
+  const caption = joinParts([clientName, period]);
+  const summary = joinParts([
     period,
     t('logbook_entry_count', { count: entries.length }),
     t('report_created', { date: formatDateTime(createdAt) }),
@@ -90,14 +90,14 @@ export const buildReportHtml = (report, translator) => {
 <head>
   <meta charset="utf-8">
   <meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}">
-  <title>${escape(joinPresent([t('report_title'), clientName]))}</title>
+  <title>${escape(joinParts([t('report_title'), clientName]))}</title>
   <style>${REPORT_CSS}</style>
 </head>
 <body>
   <header><h1>${escape(t('report_title'))}</h1><h2>${escape(clientName)}</h2>${escape(summary)}</header>
   ${renderEach([...siteTables, totalsTable], (table) => renderTable({ ...table, caption }, translator))}
   <footer>
-    <div><b>${escape(joinPresent([clientName, summary]))}</b></div>
+    <div><b>${escape(joinParts([clientName, summary]))}</b></div>
     <div>${escape(t('report_footnote'))}</div>
     ${renderEach(SIGNATURE_KEYS, (key) => `<div class="signature">${escape(t(key))}</div>`)}
   </footer>

@@ -1,10 +1,12 @@
 import { formatExactAmount } from '../dose/amounts.js';
 import { formatDose, formatTreatedQuantity } from '../dose/units.js';
-import { formatInterval } from '../logbook/formatInterval.js';
 import { isNumericInterval, listIntervalFields } from '../logbook/intervals.js';
 import { getSiteStatus } from '../logbook/siteStatus.js';
 import { formatNumber } from '../numbers.js';
-import { formatToxicity, getIntervalLabelText, joinPresent } from './entryText.js';
+import { formatEntryInterval } from '../product/formatInterval.js';
+import { joinParts } from '../product/formatProduct.js';
+import { getIntervalNote } from '../product/uses.js';
+import { formatToxicity } from './formatToxicity.js';
 
 /**
  * @typedef {object} ReportColumn
@@ -29,10 +31,11 @@ const listIntervalLines = (entry, { t, formatDateTime }) => {
     const { endsAt, hasUnknown } = restrictions.find((item) => item.field === field) ?? {};
     const endKey = hasUnknown ? 'report_until_at_least' : 'report_until';
     const endText = isNumericInterval(entry[field]) && `${t(endKey)} ${formatDateTime(endsAt)}`;
-    const text = joinPresent([formatInterval(t, field, entry[field]), endText], ', ');
+    const text = joinParts([formatEntryInterval(t, field, entry[field]), endText], ', ');
     return addLabel(t(`logbook_status_${field}`), text);
   });
-  return [...lines, addLabel(t('report_label_text'), getIntervalLabelText(entry))];
+  const note = getIntervalNote(entry);
+  return [...lines, note && t('logbook_interval_label_text', { text: note })];
 };
 
 /** The `ReportColumn` list of a site's entries. */
@@ -56,15 +59,15 @@ export const ENTRY_COLUMNS = [
     ],
   },
   {
-    headerKey: 'logbook_product',
+    headerKey: 'product',
     widthPercent: 24,
     isEmphasized: true,
     getLines: (entry, { t }) => [
       entry.tradeName,
       !entry.productId && t('logbook_not_in_catalog'),
       entry.registrationNo,
-      joinPresent([entry.ingredients, entry.resistanceGroups]),
-      joinPresent([
+      joinParts([entry.ingredients, entry.resistanceGroups]),
+      joinParts([
         addLabel(t('report_category'), entry.toxPublished),
         formatToxicity(entry.toxCategory, t),
       ]),
@@ -81,7 +84,7 @@ export const ENTRY_COLUMNS = [
     ],
   },
   {
-    headerKey: 'logbook_total',
+    headerKey: 'dose_total',
     widthPercent: 9,
     isEmphasized: true,
     getLines: (entry, { t }) => [
@@ -105,13 +108,13 @@ export const formatEntryNote = (entry, t) => {
   const conditions = ['method', 'equipment', 'weather'].map((field) =>
     addLabel(t(`logbook_field_${field}`), entry[field]),
   );
-  return joinPresent([joinPresent(conditions), addLabel(t('logbook_notes'), entry.notes)], '\n');
+  return joinParts([joinParts(conditions), addLabel(t('logbook_notes'), entry.notes)], '\n');
 };
 
 /** The `ReportColumn` list of the result of `calculateProductTotals`. */
 export const TOTAL_COLUMNS = [
   {
-    headerKey: 'logbook_product',
+    headerKey: 'product',
     widthPercent: 25,
     isEmphasized: true,
     getLines: (row) => [row.name],
@@ -119,12 +122,12 @@ export const TOTAL_COLUMNS = [
   { headerKey: 'logbook_registration', widthPercent: 27, getLines: (row) => [row.registrationNo] },
   { headerKey: 'logbook_ingredients', widthPercent: 28, getLines: (row) => [row.ingredients] },
   {
-    headerKey: 'report_entry_count',
+    headerKey: 'logbook_entries',
     widthPercent: 9,
     getLines: (row) => [formatNumber(row.entryCount)],
   },
   {
-    headerKey: 'logbook_total',
+    headerKey: 'dose_total',
     widthPercent: 11,
     isEmphasized: true,
     getLines: (row) => [formatExactAmount(row.total)],

@@ -3,8 +3,8 @@ import uniq from 'lodash-es/uniq.js';
 import { PRODUCT_TYPES, USE_SCOPES } from '../catalog/constants.js';
 import { formatNumber } from '../numbers.js';
 
-/** Joins the parts that are present with a middle dot. */
-export const joinParts = (parts) => parts.filter(Boolean).join(' · ');
+/** Joins the parts that are present with `separator`. */
+export const joinParts = (parts, separator = ' · ') => parts.filter(Boolean).join(separator);
 
 /** Returns a product's types, such as `Insecticida · Acaricida`. */
 export const formatTypes = ({ t }, { types }) =>

@@ -35,7 +35,7 @@ const LiveTotal = ({ control, use }) => {
   return (
     <View accessible aria-live='polite' style={styles.total}>
       <AppText variant='label' font='medium' color={color}>
-        {t(hasWarning ? 'calculator_check_dose' : 'calculator_total')}
+        {t(hasWarning ? 'calculator_check_dose' : 'dose_total')}
       </AppText>
       <View style={styles.amount}>
         {hasWarning && <Icon icon={TriangleAlert} color={color} size={20} />}

@@ -38,7 +38,7 @@ const MixSummary = ({ inputs }) => {
           weight: inputs.liveWeightKg,
         })}
       </AppText>
-      <MixRow label={t('calculator_total')} product={total} waterL={waterL} />
+      <MixRow label={t('dose_total')} product={total} waterL={waterL} />
       {productPerHead && <MixRow label={t('calculator_per_head')} product={productPerHead} />}
       {loads && <EqualLoads loads={loads} />}
       {loads?.full && loads.partial && <FullLoads loads={loads} />}

@@ -20,7 +20,7 @@ const ProductSection = ({ calculator }) => {
   return (
     <>
       <SelectField
-        label={t('calculator_product')}
+        label={t('product')}
         placeholder={t('calculator_product_placeholder')}
         valueText={product?.tradeName ?? selection.tradeName}
         error={isWithdrawn ? t('withdrawn_from_catalog') : undefined}
@@ -31,7 +31,7 @@ const ProductSection = ({ calculator }) => {
       />
       <ProductPickerSheet
         isOpen={isPickerOpen}
-        title={t('calculator_product')}
+        title={t('product')}
         onSelect={selectProduct}
         onClose={() => setIsPickerOpen(false)}
       />
@@ -80,7 +80,7 @@ const LabelCard = ({ product, use }) => {
         <AppText variant='label' color='muted' style={styles.source}>
           {hasDatedDose
             ? t('calculator_label_dose_dated', { date: formatDate(product.revisedAt) })
-            : t('calculator_label_dose')}
+            : t('dose_on_label')}
         </AppText>
         <ToxicBadge toxCategory={product.toxCategory} />
       </View>

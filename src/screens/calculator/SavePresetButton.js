@@ -67,7 +67,7 @@ const SavePresetPanel = ({ inputs, selection, defaultName, onClose }) => {
       <TextField
         control={control}
         name='name'
-        label={t('preset_name')}
+        label={t('name')}
         hint={describePreset(inputs, t)}
         isRequired
         autoFocus

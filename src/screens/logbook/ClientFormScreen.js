@@ -47,7 +47,7 @@ const ClientFormScreen = ({ navigation, route }) => {
       <TextField
         control={form.control}
         name='name'
-        label={t('logbook_name')}
+        label={t('name')}
         isRequired
         autoFocus={!client}
         autoCapitalize='words'

@@ -40,7 +40,7 @@ const EntryFacts = ({ entry }) => {
         {entry.waterL && <ValueRow label={t('logbook_water')} value={formatLitres(entry.waterL)} />}
         <ValueRow
           isTotal
-          label={t('logbook_total')}
+          label={t('dose_total')}
           value={formatAmount({ value: entry.totalProduct, unit: entry.totalUnit })}
         />
       </Card>

@@ -12,11 +12,11 @@ import {
   LABEL_TEXT_FIELDS,
   listIntervalFields,
 } from '../../domain/logbook/intervals.js';
+import { formatEntryInterval } from '../../domain/product/formatInterval.js';
 import { getIntervalNote } from '../../domain/product/uses.js';
 import { useFormValues } from '../../hooks/logbook/useFormValues.js';
 import { useFormField } from '../../hooks/useFormField.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
-import { formatInterval } from '../../domain/logbook/formatInterval.js';
 
 const WATCHED_FIELDS = [...INTERVAL_FIELDS, ...LABEL_TEXT_FIELDS, 'treatmentKind'];
 
@@ -61,7 +61,7 @@ const IntervalField = ({ control, field }) => {
       {INTERVAL_KEYWORDS.includes(value) ? (
         <SelectField
           label={label}
-          valueText={formatInterval(t, field, value)}
+          valueText={formatEntryInterval(t, field, value)}
           onPress={clearValue}
           onClear={clearValue}
         />
@@ -80,7 +80,7 @@ const IntervalField = ({ control, field }) => {
           {OFFERED_KEYWORDS[field].map((keyword) => (
             <Chip
               key={keyword}
-              label={formatInterval(t, field, keyword)}
+              label={formatEntryInterval(t, field, keyword)}
               onPress={() => onChange(keyword)}
             />
           ))}

@@ -2,9 +2,9 @@ import AppText from '../../components/AppText.js';
 import Card from '../../components/Card.js';
 import ValueRow from '../../components/ValueRow.js';
 import { listIntervalFields } from '../../domain/logbook/intervals.js';
+import { formatEntryInterval } from '../../domain/product/formatInterval.js';
 import { getIntervalNote } from '../../domain/product/uses.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
-import { formatInterval } from '../../domain/logbook/formatInterval.js';
 
 /** A card with the intervals that an entry stores, and the label's own wording. */
 const IntervalSummary = ({ entry }) => {
@@ -16,7 +16,7 @@ const IntervalSummary = ({ entry }) => {
         <ValueRow
           key={field}
           label={t(`logbook_field_${field}`)}
-          value={formatInterval(t, field, entry[field])}
+          value={formatEntryInterval(t, field, entry[field])}
         />
       ))}
       {labelText && (

@@ -32,7 +32,7 @@ const SiteFormScreen = ({ navigation, route }) => {
       <TextField
         control={form.control}
         name='name'
-        label={t('logbook_name')}
+        label={t('name')}
         hint={t('logbook_site_name_hint')}
         isRequired
         autoFocus={!site}

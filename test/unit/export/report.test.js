@@ -60,7 +60,7 @@ describe('buildReportHtml', () => {
   });
 
   test.each([
-    [{ endTime: '21:30' }, 'Reentrada: 12 h, hasta 6 ene 2027, 09:30'],
+    [{ endTime: '21:30' }, 'Reentrada: 12 horas, hasta 6 ene 2027, 09:30'],
     [{ date: '2027-01-13' }, 'Cosecha: 7 días, hasta 21 ene 2027, 00:00'],
     [{ reentryHours: '48', preHarvestDays: '1' }, 'Cosecha: 1 día, hasta 8 ene 2027, 00:00'],
     [{ reentryHours: null }, 'Cosecha: 7 días, al menos hasta 13 ene 2027, 00:00'],

@@ -14,6 +14,8 @@ export default {
   save: 'Save',
   search: 'Search',
   undo: 'Undo',
+  name: 'Name',
+  product: 'Product',
   loading: 'Loading',
   clear_search: 'Clear search',
   clear_field: 'Clear: %{label}',

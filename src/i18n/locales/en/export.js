@@ -57,11 +57,9 @@ export default {
   report_intervals: 'Intervals',
   report_until: 'until',
   report_until_at_least: 'at least until',
-  report_label_text: 'Label',
   report_staff: 'Staff',
   report_applicator: 'Applied by',
   report_totals: 'Totals by product',
-  report_entry_count: 'Entries',
   report_footnote:
     'Interval dates belong to each entry; on a site the latest applies. Without an end time they count from the end of the day. An unknown interval must be checked on the label.',
   report_signature_technician: 'Name and signature of the technician in charge',

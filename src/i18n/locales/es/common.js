@@ -14,6 +14,8 @@ export default {
   save: 'Guardar',
   search: 'Buscar',
   undo: 'Deshacer',
+  name: 'Nombre',
+  product: 'Producto',
   loading: 'Cargando',
   clear_search: 'Borrar búsqueda',
   clear_field: 'Quitar: %{label}',

@@ -60,11 +60,9 @@ export default {
   report_intervals: 'Intervalos',
   report_until: 'hasta',
   report_until_at_least: 'al menos hasta',
-  report_label_text: 'Etiqueta',
   report_staff: 'Responsables',
   report_applicator: 'Aplicó',
   report_totals: 'Totales por producto',
-  report_entry_count: 'Aplicaciones',
   report_footnote:
     'Las fechas de los intervalos son de cada aplicación; en un sitio rige la más tardía. Sin hora de término, cuentan desde el final del día. Un intervalo desconocido debe consultarse en la etiqueta.',
   report_signature_technician: 'Nombre y firma del responsable técnico',

@@ -5,10 +5,10 @@ import TextField from '../../../components/TextField.js';
 import { AUDIT_TEXT_FIELDS } from '../../../domain/logbook/constants.js';
 import { parseInterval } from '../../../domain/logbook/formSchemas.js';
 import { INTERVAL_FIELDS, listIntervalFields } from '../../../domain/logbook/intervals.js';
+import { formatEntryInterval } from '../../../domain/product/formatInterval.js';
 import { useFormValues } from '../../../hooks/logbook/useFormValues.js';
 import { useFormField } from '../../../hooks/useFormField.js';
 import { useTranslation } from '../../../hooks/useTranslation.js';
-import { formatInterval } from '../../../domain/logbook/formatInterval.js';
 import IntervalFields from '../IntervalFields.js';
 
 const WATCHED_FIELDS = [...INTERVAL_FIELDS, 'treatmentKind'];
@@ -20,7 +20,7 @@ const AuditSection = ({ control, isOpen, onToggle }) => {
   const { value: endTime, onChange: setEndTime } = useFormField(control, 'endTime');
   const intervalLines = listIntervalFields(values).map(
     (field) =>
-      `${t(`logbook_status_${field}`)}: ${formatInterval(t, field, parseInterval(values[field]))}`,
+      `${t(`logbook_status_${field}`)}: ${formatEntryInterval(t, field, parseInterval(values[field]))}`,
   );
 
   return (

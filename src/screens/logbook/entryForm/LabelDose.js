@@ -19,7 +19,7 @@ const LabelDose = ({ control }) => {
   return (
     <>
       <DetailField
-        label={translation.t('calculator_label_dose')}
+        label={translation.t('dose_on_label')}
         value={use.doseText}
         note={joinParts([use.timing, use.method, formatSheetDate(translation, product)])}
         testID='LabelDose'

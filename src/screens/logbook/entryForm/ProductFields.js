@@ -74,7 +74,7 @@ const ProductFields = ({ form, entryId }) => {
   return (
     <>
       <SelectField
-        label={t('logbook_product')}
+        label={t('product')}
         isRequired
         valueText={tradeName}
         placeholder={t('logbook_product_choose')}

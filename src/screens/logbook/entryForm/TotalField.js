@@ -31,7 +31,7 @@ const TotalField = ({ form, isStored }) => {
         <TextField
           control={form.control}
           name='totalProduct'
-          label={t('logbook_total')}
+          label={t('dose_total')}
           isRequired
           inputMode='decimal'
           onChangeText={() => overrideTotal()}
