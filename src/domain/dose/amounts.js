@@ -45,8 +45,5 @@ export const formatAmount = (amount) => {
   return `${formatRoundedNumber(value)} ${unit}`;
 };
 
-/** Formats an `Amount` as it was recorded, without rounding or changing its unit. */
-export const formatExactAmount = ({ value, unit }) => `${formatNumber(value)} ${unit}`;
-
 /** Formats a volume given in litres. */
 export const formatLitres = (value) => formatAmount({ value, unit: 'L' });

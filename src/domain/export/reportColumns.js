@@ -1,4 +1,4 @@
-import { formatExactAmount } from '../dose/amounts.js';
+import { formatAmount, formatLitres } from '../dose/amounts.js';
 import { formatDose, formatTreatedQuantity } from '../dose/units.js';
 import { isNumericInterval, listIntervalFields } from '../logbook/intervals.js';
 import { getSiteStatus } from '../logbook/siteStatus.js';
@@ -88,8 +88,8 @@ export const ENTRY_COLUMNS = [
     widthPercent: 9,
     isEmphasized: true,
     getLines: (entry, { t }) => [
-      formatExactAmount({ value: entry.totalProduct, unit: entry.totalUnit }),
-      entry.waterL && t('report_water', { litres: formatNumber(entry.waterL) }),
+      formatAmount({ value: entry.totalProduct, unit: entry.totalUnit }),
+      entry.waterL && addLabel(t('report_water'), formatLitres(entry.waterL)),
     ],
   },
   { headerKey: 'report_intervals', widthPercent: 23.5, getLines: listIntervalLines },
@@ -130,6 +130,6 @@ export const TOTAL_COLUMNS = [
     headerKey: 'dose_total',
     widthPercent: 11,
     isEmphasized: true,
-    getLines: (row) => [formatExactAmount(row.total)],
+    getLines: (row) => [formatAmount(row.total)],
   },
 ];

@@ -49,6 +49,10 @@ describe('buildReportHtml', () => {
     ).toEqual(expect.arrayContaining(['2.5 kg/ha', '4 ha', '10 kg']));
   });
 
+  test('rounds a total as the screens do', () => {
+    expect(listLines({ totalProduct: '84.84848485', totalUnit: 'mL' })).toContain('84.85 mL');
+  });
+
   test('keeps markup typed by the user as text', () => {
     const markup = '</title><img src=x>';
     const $ = loadReport(

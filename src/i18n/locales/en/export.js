@@ -53,7 +53,7 @@ export default {
   report_lot: 'Lot',
   report_dose_and_quantity: 'Dose and area',
   report_live_weight: '%{weight} kg each',
-  report_water: 'Water: %{litres} L',
+  report_water: 'Water',
   report_intervals: 'Intervals',
   report_until: 'until',
   report_until_at_least: 'at least until',

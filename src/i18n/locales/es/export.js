@@ -56,7 +56,7 @@ export default {
   report_lot: 'Lote',
   report_dose_and_quantity: 'Dosis y área',
   report_live_weight: '%{weight} kg c/u',
-  report_water: 'Agua: %{litres} L',
+  report_water: 'Agua',
   report_intervals: 'Intervalos',
   report_until: 'hasta',
   report_until_at_least: 'al menos hasta',
