@@ -1,18 +1,22 @@
 import { useState } from 'react';
 import { filterByText } from '../domain/logbook/filterByText.js';
+import { joinParts } from '../domain/product/formatProduct.js';
+import { getLocalizedName } from '../domain/search/entityLabels.js';
 import { useTranslation } from '../hooks/useTranslation.js';
 import AppText from './AppText.js';
 import ListSheet from './ListSheet.js';
 import OptionRow from './OptionRow.js';
 
-/** Returns the crop and the pest of a catalog use row. */
-export const formatUseName = (use) => [use.cropName, use.pestName].filter(Boolean).join(' · ');
+/** Returns the crop, in `language`, and the pest of a catalog use row. */
+export const formatUseName = ({ cropName, cropNameEn, pestName }, language) =>
+  joinParts([getLocalizedName({ name: cropName, nameEn: cropNameEn }, language), pestName]);
 
-const getSearchText = (use) => [use.cropName, use.pestName, use.pestScientificName].join(' ');
+const getSearchText = (use) =>
+  [use.cropName, use.cropNameEn, use.pestName, use.pestScientificName].join(' ');
 
 /** A searchable sheet of a product's `uses`. It closes itself before `onSelect(use)`. */
 const LabelUseSheet = ({ isOpen, uses, selectedId, onSelect, onClose }) => {
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
   const [query, setQuery] = useState('');
 
   const handleClose = () => {
@@ -22,7 +26,7 @@ const LabelUseSheet = ({ isOpen, uses, selectedId, onSelect, onClose }) => {
 
   const renderUse = ({ item: use }) => (
     <OptionRow
-      title={formatUseName(use)}
+      title={formatUseName(use, language)}
       subtitle={use.pestScientificName}
       subtitleFont='italic'
       isSelected={use.id === selectedId}

@@ -95,6 +95,7 @@ export const getCropChanges = (values, { product, crop, typedName = '' }) => {
     reentryHours: selectLongerReentry(values.reentryHours, intervals.reentryHours),
     cropId,
     cropText: crop?.name ?? typedName,
+    cropNameEn: crop?.nameEn ?? '',
   };
 };
 
@@ -115,7 +116,7 @@ const getDoseChanges = (values, use) => {
  * dose or method that the user typed records what was applied, so it stays.
  */
 export const getUseChanges = (values, { product, use }) => {
-  const crop = { id: use.cropId, name: use.cropName, kind: use.cropKind };
+  const crop = { id: use.cropId, name: use.cropName, nameEn: use.cropNameEn, kind: use.cropKind };
   const cropChanges = getCropChanges(values, { product, crop });
   const selection = { useId: use.id, cropId: use.cropId, pestText: use.pestName ?? '' };
   const { reentryHours, ...useIntervals } = readIntervalValues(product, selection);

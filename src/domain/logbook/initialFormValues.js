@@ -21,6 +21,7 @@ const EMPTY_VALUES = {
   treatmentKind: 'crop',
   totalUnit: 'L',
   useId: '',
+  cropNameEn: '',
   // The `{dose, method}` that came from the selected use or from the repeated entry.
   prefilled: null,
   // The area that came from the selected site or from the repeated entry's site.

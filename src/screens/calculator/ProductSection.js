@@ -42,14 +42,14 @@ const ProductSection = ({ calculator }) => {
 };
 
 const UseField = ({ uses, use, onSelect }) => {
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <SelectField
         label={t('calculator_use')}
         placeholder={t('calculator_use_placeholder')}
-        valueText={use && formatUseName(use)}
+        valueText={use && formatUseName(use, language)}
         onPress={() => setIsOpen(true)}
         testID='CalculatorUseField'
       />

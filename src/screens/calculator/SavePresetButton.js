@@ -8,13 +8,17 @@ import Notice from '../../components/Notice.js';
 import TextField from '../../components/TextField.js';
 import { showToast } from '../../components/ToastHost.js';
 import { describePreset, presetFormSchema } from '../../domain/dose/presets.js';
+import { joinParts } from '../../domain/product/formatProduct.js';
+import { getLocalizedName } from '../../domain/search/entityLabels.js';
 import { useCreatePreset } from '../../hooks/calculator/usePresets.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 
 /** Validates the calculator's `form`, asks for a name, and stores the values as a preset. */
 const SavePresetButton = ({ form, selection, use }) => {
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
   const [inputs, setInputs] = useState(null);
+  const cropName =
+    use && getLocalizedName({ name: use.cropName, nameEn: use.cropNameEn }, language);
   return (
     <>
       <Button
@@ -28,7 +32,7 @@ const SavePresetButton = ({ form, selection, use }) => {
         <SavePresetPanel
           inputs={inputs}
           selection={selection}
-          defaultName={[selection.tradeName, use?.cropName].filter(Boolean).join(' · ')}
+          defaultName={joinParts([selection.tradeName, cropName])}
           onClose={() => setInputs(null)}
         />
       )}

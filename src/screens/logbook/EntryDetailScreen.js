@@ -8,6 +8,7 @@ import QueryBoundary from '../../components/QueryBoundary.js';
 import Screen from '../../components/Screen.js';
 import ScreenHeader from '../../components/ScreenHeader.js';
 import ScrollBody from '../../components/ScrollBody.js';
+import { formatCropName } from '../../domain/logbook/formatCropName.js';
 import { joinParts } from '../../domain/product/formatProduct.js';
 import { useDeleteEntry, useEntry, useRepeatedGroup } from '../../hooks/logbook/useEntries.js';
 import { useSiteStatus } from '../../hooks/logbook/useSites.js';
@@ -34,7 +35,7 @@ const EntryDetailScreen = ({ route }) => {
 const EntryDetail = ({ entry }) => {
   const { id: entryId, clientId, productId, tradeName } = entry;
   const navigation = useNavigation();
-  const { t, formatDate } = useTranslation();
+  const { t, formatDate, language } = useTranslation();
   const siteQuery = useSiteStatus(entry);
   const { data: repeatedGroup } = useRepeatedGroup(entry);
   const deleteMutation = useDeleteEntry();
@@ -60,7 +61,9 @@ const EntryDetail = ({ entry }) => {
       <ScrollBody>
         <View>
           <EntryTitle entry={entry} variant='title' font='bold' role='heading' />
-          <AppText color='muted'>{joinParts([date, entry.endTime, entry.cropText])}</AppText>
+          <AppText color='muted'>
+            {joinParts([date, entry.endTime, formatCropName(entry, language)])}
+          </AppText>
           <CatalogStatusText entry={entry} />
         </View>
         <QueryBoundary query={siteQuery}>

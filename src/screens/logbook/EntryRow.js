@@ -5,6 +5,7 @@ import AppText from '../../components/AppText.js';
 import Touchable from '../../components/Touchable.js';
 import { formatAmount } from '../../domain/dose/amounts.js';
 import { formatDose, formatTreatedQuantity } from '../../domain/dose/units.js';
+import { formatCropName } from '../../domain/logbook/formatCropName.js';
 import { listUnknownFields } from '../../domain/logbook/intervals.js';
 import { joinParts } from '../../domain/product/formatProduct.js';
 import { useStyles } from '../../hooks/useTheme.js';
@@ -16,7 +17,7 @@ import EntryTitle from './EntryTitle.js';
 const EntryRow = ({ entry }) => {
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
-  const { t, formatDate } = useTranslation();
+  const { t, formatDate, language } = useTranslation();
   const siteName = entry.siteName ?? t('logbook_no_site');
   const total = formatAmount({ value: entry.totalProduct, unit: entry.totalUnit });
   return (
@@ -27,7 +28,7 @@ const EntryRow = ({ entry }) => {
     >
       <EntryTitle entry={entry} variant='row' />
       <AppText color='muted'>
-        {joinParts([formatDate(entry.date), siteName, entry.cropText])}
+        {joinParts([formatDate(entry.date), siteName, formatCropName(entry, language)])}
       </AppText>
       <AppText>{joinParts([formatDose(entry, t), formatTreatedQuantity(entry, t), total])}</AppText>
       <CatalogStatusText entry={entry} />

@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import AppText from '../../components/AppText.js';
 import OptionRow from '../../components/OptionRow.js';
 import { showToast } from '../../components/ToastHost.js';
+import { formatCropName } from '../../domain/logbook/formatCropName.js';
 import { toFormValues } from '../../domain/logbook/formChanges.js';
 import { createIntervalsSchema } from '../../domain/logbook/formSchemas.js';
 import { joinParts } from '../../domain/product/formatProduct.js';
@@ -37,7 +38,7 @@ const IntervalsFormScreen = ({ route }) => {
 const IntervalsForm = ({ entry }) => {
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
-  const { t, formatDate } = useTranslation();
+  const { t, formatDate, language } = useTranslation();
   const { data: similarCount } = useSimilarUnknownCount(entry.id);
   const { mutateAsync: recordIntervals } = useRecordIntervals();
   const form = useForm({
@@ -67,7 +68,11 @@ const IntervalsForm = ({ entry }) => {
           {entry.tradeName}
         </AppText>
         <AppText color='muted'>
-          {joinParts([formatDate(entry.date), entry.siteName ?? entry.clientName, entry.cropText])}
+          {joinParts([
+            formatDate(entry.date),
+            entry.siteName ?? entry.clientName,
+            formatCropName(entry, language),
+          ])}
         </AppText>
       </View>
       <AppText variant='paragraph'>{t('logbook_intervals_record_hint')}</AppText>

@@ -5,23 +5,38 @@ import {
   MIME_TYPES,
 } from '../../domain/export/exportFile.js';
 import { buildReportHtml } from '../../domain/export/report.js';
+import { formatCropName } from '../../domain/logbook/formatCropName.js';
+import { loadEnglishCropNames } from '../catalog/cropNames.js';
 import { getClient } from '../logbook/clients.js';
 import { countExportEntries, readEntryBatches } from './exportEntries.js';
 
-const writeCsv = async ({ userDb, files }, { filter, fileName }, { t }) => {
+/** `readEntryBatches` with each `cropText` in `language`. */
+const readLocalizedBatches = async ({ userDb, catalog }, filter, language, onBatch) => {
+  const cropNamesEn = await loadEnglishCropNames(catalog);
+  const localizeEntry = (entry) => {
+    const crop = { cropText: entry.cropText, cropNameEn: cropNamesEn.get(entry.cropId) };
+    return { ...entry, cropText: formatCropName(crop, language) };
+  };
+  await readEntryBatches(userDb, filter, (entries) => onBatch(entries.map(localizeEntry)));
+};
+
+const writeCsv = async (context, { filter, fileName }, { t, language }) => {
+  const { files } = context;
   const path = files.getCachePath(fileName);
   await files.writeText(path, buildCsvHeader(t));
-  await readEntryBatches(userDb, filter, (entries) =>
+  await readLocalizedBatches(context, filter, language, (entries) =>
     files.appendText(path, buildCsvRecords(entries, t)),
   );
   return path;
 };
 
-const writePdf = async ({ userDb, pdf, clock }, { filter, fileName, clientName }, translator) => {
+const writePdf = async (context, { filter, fileName, clientName }, translator) => {
   const entries = [];
-  await readEntryBatches(userDb, filter, (batch) => entries.push(...batch));
-  const report = { ...filter, clientName, entries, createdAt: clock.now() };
-  return pdf.createPdf({ html: buildReportHtml(report, translator), fileName });
+  await readLocalizedBatches(context, filter, translator.language, (batch) =>
+    entries.push(...batch),
+  );
+  const report = { ...filter, clientName, entries, createdAt: context.clock.now() };
+  return context.pdf.createPdf({ html: buildReportHtml(report, translator), fileName });
 };
 
 const WRITERS = { csv: writeCsv, pdf: writePdf };

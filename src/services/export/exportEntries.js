@@ -8,7 +8,7 @@ import { buildPlaceholders, MAX_SQL_VARIABLES } from '../database/sql.js';
  * @property {string} endDate
  */
 
-const ENTRY_COLUMNS_SQL = `date, endTime, siteId, treatmentKind, cropText, variety, pestText,
+const ENTRY_COLUMNS_SQL = `date, endTime, siteId, treatmentKind, cropId, cropText, variety, pestText,
   productId, tradeName, registrationNo, ingredients, resistanceGroups, toxCategory, toxPublished,
   lotNumber, dose, doseUnit, treatedQuantity, treatedUnit, liveWeightKg, totalProduct, totalUnit,
   waterL, reentryHours, preHarvestDays, preHarvestText, grazingDays, meatWithdrawalDays,

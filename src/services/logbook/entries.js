@@ -1,6 +1,7 @@
 import compact from 'lodash-es/compact.js';
 import uniq from 'lodash-es/uniq.js';
 import { deriveEntryColumns } from '../../domain/logbook/derivedColumns.js';
+import { loadEnglishCropNames } from '../catalog/cropNames.js';
 import { getProductSummaries } from '../catalog/productSummary.js';
 import { saveRow } from './saveRow.js';
 
@@ -17,12 +18,14 @@ const buildListSql = (filter) => `SELECT *, ${SITE_NAME_COLUMN}
   FROM logEntries WHERE ${filter}
   ORDER BY date DESC, createdAt DESC, rowid DESC LIMIT ? OFFSET ?`;
 
-/** Adds `isWithdrawn`, which is false for a typed product: that one was never in the catalog. */
-const markWithdrawn = async (catalog, entries) => {
+/** Adds `cropNameEn` and `isWithdrawn`. A typed product was never listed, so it is not withdrawn. */
+const addCatalogColumns = async (catalog, entries) => {
   const productIds = uniq(compact(entries.map((entry) => entry.productId)));
   const listedIds = (await getProductSummaries(catalog, productIds)).map((product) => product.id);
+  const cropNamesEn = await loadEnglishCropNames(catalog);
   return entries.map((entry) => ({
     ...entry,
+    cropNameEn: cropNamesEn.get(entry.cropId) ?? null,
     isWithdrawn: entry.productId !== null && !listedIds.includes(entry.productId),
   }));
 };
@@ -37,12 +40,12 @@ export const listEntries = async ({ userDb, catalog }, { clientId, siteId, limit
       ? ['clientId = ?', [clientId]]
       : [`clientId = ? AND ${SITE_FILTER}`, [clientId, siteId]];
   const entries = await userDb.query(buildListSql(filter), [...params, limit, offset]);
-  return markWithdrawn(catalog, entries);
+  return addCatalogColumns(catalog, entries);
 };
 
 /** Returns an entry with `clientName`, `siteName` and `isWithdrawn`, or null. */
 export const getEntry = async ({ userDb, catalog }, entryId) => {
-  const [entry] = await markWithdrawn(catalog, await userDb.query(ENTRY_SQL, [entryId]));
+  const [entry] = await addCatalogColumns(catalog, await userDb.query(ENTRY_SQL, [entryId]));
   return entry ?? null;
 };
 

@@ -13,7 +13,7 @@ export const loadProductAndCrop = (catalog, { productId, cropId }) =>
   catalog.read(async (database) => ({
     product: productId ? await getProduct(database, productId) : null,
     crop: cropId
-      ? await database.queryOne('SELECT id, name, kind FROM crops WHERE id = ?', [cropId])
+      ? await database.queryOne('SELECT id, name, nameEn, kind FROM crops WHERE id = ?', [cropId])
       : null,
   }));
 

@@ -85,6 +85,16 @@ test('a cattle treatment asks about meat and milk, not harvest', async () => {
   expect(headerText).not.toMatch(/Harvest|Re-entry/);
 });
 
+test('a catalog crop is named in the interface language', async () => {
+  const page = await openNewEntry();
+  await pickProduct(page, 'Endectoplex TF');
+  await pickLabelUse(page, 'goats');
+  expect(await readText(page, 'CropField')).toBe('Goats');
+  await fillInputs(page, { AreaInput: '10', LiveWeightInput: '40' });
+  await saveForm(page, 'EntryDetail');
+  expect(await readText(page, 'EntryDetail')).toContain('20 Jan 2027 · Goats');
+});
+
 test('a known interval still restricts the site after the treatment kind changes', async () => {
   const page = await openStoredEntry({ date: '2027-01-20', preHarvestDays: '7' });
   await pressButton(page, 'Edit entry');

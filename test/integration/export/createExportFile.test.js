@@ -91,6 +91,16 @@ describe('CSV', () => {
     );
   });
 
+  test.each([
+    ['bovinos', 'Cattle'],
+    [null, 'Bovinos'],
+  ])('in English, the crop with cropId %j is named %s', async (cropId, expectedName) => {
+    const context = await createLogbookContext([{ cropId, cropText: 'Bovinos' }]);
+    const request = { ...JANUARY_FILTER, format: 'csv' };
+    const { path } = await createExportFile(context, request, createTranslator('en'));
+    expect(fs.readFileSync(path, 'utf8')).toContain(`,${expectedName},`);
+  });
+
   test('an empty range is refused', async () => {
     await expect(exportJanuary(await createLogbookContext([]), 'csv')).rejects.toThrow('noEntries');
   });

@@ -6,6 +6,7 @@ import SelectField from '../../../components/SelectField.js';
 import TextField from '../../../components/TextField.js';
 import { showToast } from '../../../components/ToastHost.js';
 import { TREATMENT_KINDS } from '../../../domain/logbook/constants.js';
+import { formatCropName } from '../../../domain/logbook/formatCropName.js';
 import {
   getCropChanges,
   getProductChanges,
@@ -27,17 +28,24 @@ import RepeatedGroupNotice from '../RepeatedGroupNotice.js';
 import { applyChanges } from './applyChanges.js';
 import LabelUsePicker from './LabelUsePicker.js';
 
-const WATCHED_FIELDS = ['productId', 'ingredients', 'cropId', 'useId', 'treatmentKind'];
+const WATCHED_FIELDS = [
+  'productId',
+  'ingredients',
+  'cropId',
+  'cropNameEn',
+  'useId',
+  'treatmentKind',
+];
 const ROTATION_FIELDS = ['clientId', 'siteId', 'date', 'rotationKeys'];
 
 /** The product, the crop, the label's uses for both, the pest and the treatment kind. */
 const ProductFields = ({ form, entryId }) => {
   const { control, getValues } = form;
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
   const values = useFormValues(control, WATCHED_FIELDS);
   const { value: tradeName, error: productError } = useFormField(control, 'tradeName');
   const { value: cropText, error: cropError } = useFormField(control, 'cropText');
-  const { productId, cropId } = values;
+  const { productId, cropId, cropNameEn } = values;
   const { data: product } = useProduct(productId);
   const loadProductAndCrop = useProductAndCropLoader();
   const [openPicker, setOpenPicker] = useState(null);
@@ -86,7 +94,7 @@ const ProductFields = ({ form, entryId }) => {
       <LiveRepeatedGroupNotice control={control} entryId={entryId} />
       <SelectField
         label={t('logbook_crop')}
-        valueText={cropText}
+        valueText={formatCropName({ cropText, cropNameEn }, language)}
         hint={isCropOffLabel ? t('logbook_crop_not_on_label') : undefined}
         error={cropError}
         onPress={() => setOpenPicker('crop')}
