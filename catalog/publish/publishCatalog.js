@@ -21,6 +21,20 @@ const assertWithdrawalLimit = (withdrawnCount, { version, productCount }) => {
   );
 };
 
+/**
+ * A release replaces the whole catalog, so edits made on an outdated `sourceRelease` would revert
+ * the releases after it. The unedited content of `sourceRelease` is a deliberate rollback.
+ */
+const assertSourcesCurrent = (contentHash, sourceRelease, latestRelease) => {
+  const isRollback = contentHash === sourceRelease.contentHash;
+  if (sourceRelease.version === latestRelease.version || isRollback) return;
+  throw new CommandError(
+    `The sources were edited from version ${sourceRelease.version}, but version ` +
+      `${latestRelease.version} is published. Merge its sources and its release.json, then ` +
+      'publish again.',
+  );
+};
+
 /** Without the baseline's content, only the net loss of products is known. */
 const compareWithBaseline = (tables, baseline) => {
   const { version, productCount } = baseline.release;
@@ -63,7 +77,8 @@ export const publishCatalog = async ({
   const rowArrays = toRowArrays(tables);
   await validateCatalog(rowArrays);
   const contentHash = computeContentHash(tables);
-  const baseline = await findBaseline(knex, readRelease(sourcesDirectory), builtPayloadPath);
+  const sourceRelease = readRelease(sourcesDirectory);
+  const baseline = await findBaseline(knex, sourceRelease, builtPayloadPath);
 
   if (contentHash === baseline.release.contentHash) {
     if (!isDryRun) {
@@ -74,6 +89,7 @@ export const publishCatalog = async ({
     return { status: 'unchanged', version: baseline.release.version };
   }
 
+  assertSourcesCurrent(contentHash, sourceRelease, baseline.release);
   const { summary, withdrawnCount } = compareWithBaseline(tables, baseline);
   log(summary);
   if (report.warnings.length > 0) {

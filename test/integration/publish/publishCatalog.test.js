@@ -259,6 +259,17 @@ describe('on a database with the bundled release', () => {
     expect((await fetchPayload(9)).tables).toEqual((await fetchPayload(7)).tables);
   });
 
+  test('edits made on an outdated release do not revert a later correction', async () => {
+    const bundledRelease = readRelease(sourcesDirectory);
+    writeSources(CORRECTED_DOSE);
+    await runPublish();
+    writeSources({ sheets: [{ ...SHEET, reentry_hours: '24' }] });
+    await writeRelease(sourcesDirectory, bundledRelease);
+
+    await expect(runPublish()).rejects.toThrow('edited from version 7, but version 8 is published');
+    expect(await listStoredVersions()).toEqual([7, 8]);
+  });
+
   test('a release of another schema version is superseded', async () => {
     const header = { version: 8, publishedAt: PUBLISHED_AT, schemaVersion: 0, productCount: 40 };
     await storeRelease(server.knex, JSON.stringify({ ...header, tables: {} }));
