@@ -68,7 +68,7 @@ test('the composition line uses printed names and omits inferred concentrations'
 
 test.each([
   ['sheet', null],
-  ['tradeName', 'Inferred from the trade name'],
+  ['tradeName', 'Inferred from a trade name of this registration'],
   ['registrationNo', 'Inferred from the registration number'],
 ])('a formulation from the %s has the note %j', (formulationOrigin, note) => {
   const product = { formulationId: 'WP', formulationName: 'Polvo', formulationOrigin };

@@ -56,7 +56,7 @@ export default {
   product_partial_composition:
     'The sheet does not give the full composition: there may be more ingredients.',
   product_formulation: 'Formulation',
-  product_formulation_from_name: 'Inferred from the trade name',
+  product_formulation_from_name: 'Inferred from a trade name of this registration',
   product_formulation_from_number: 'Inferred from the registration number',
   product_compare: 'Compare with another product',
   product_same_ingredients: 'Same ingredients',

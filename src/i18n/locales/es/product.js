@@ -56,7 +56,7 @@ export default {
   product_partial_composition:
     'La ficha no da la composición completa: puede haber más ingredientes.',
   product_formulation: 'Formulación',
-  product_formulation_from_name: 'Inferida del nombre comercial',
+  product_formulation_from_name: 'Inferida de un nombre comercial de este registro',
   product_formulation_from_number: 'Inferida del número de registro',
   product_compare: 'Comparar con otro producto',
   product_same_ingredients: 'Mismos ingredientes',
