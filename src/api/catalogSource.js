@@ -16,7 +16,8 @@ const DOWNLOAD_TIMEOUT_MS = 10 * 60_000;
 export const createCatalogSource = ({ baseUrl }) => {
   const client = axios.create({
     baseURL: baseUrl,
-    headers: { Accept: 'application/json' },
+    // Payloads are `immutable`, so the device's HTTP cache would answer a retry with a damaged one.
+    headers: { Accept: 'application/json', 'Cache-Control': 'no-cache' },
     responseType: 'text',
     maxContentLength: MAX_PAYLOAD_BYTES,
     // React Native stores and sends cookies by default.

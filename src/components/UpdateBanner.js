@@ -1,17 +1,18 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import snakeCase from 'lodash-es/snakeCase.js';
 import { useCheckForUpdate, useUpdateState } from '../hooks/update/useCatalogUpdate.js';
-import { useStyles } from '../hooks/useTheme.js';
 import { useTranslation } from '../hooks/useTranslation.js';
 import Button from './Button.js';
 import Notice from './Notice.js';
 import ProgressBar from './ProgressBar.js';
 import { showToast } from './ToastHost.js';
 
+/** The errors that only a newer app resolves, so a retry is not offered. */
+const APP_UPGRADE_ERRORS = ['unsupportedSchema', 'tooLarge'];
+
 /** Announces a pending catalog update and unread changes to favourites. Otherwise renders null. */
 const UpdateBanner = () => {
-  const styles = useStyles(createStyles);
   const state = useUpdateState();
   const changeCount = state.favouriteChanges.length;
   if (!state.availableVersion && changeCount === 0) return null;
@@ -24,7 +25,6 @@ const UpdateBanner = () => {
 };
 
 const PendingUpdateNotice = ({ status, error, progressPercent }) => {
-  const styles = useStyles(createStyles);
   const { t } = useTranslation();
   const check = useCheckForUpdate();
 
@@ -49,21 +49,22 @@ const PendingUpdateNotice = ({ status, error, progressPercent }) => {
       title={t('update_available')}
       message={error && `${t('update_failed')} ${t(`update_error_${snakeCase(error)}`)}`}
     >
-      <Button
-        isCompact
-        variant='outlined'
-        label={t(error ? 'retry' : 'update_install')}
-        onPress={handleRetry}
-        style={styles.action}
-        testID='UpdateRetryButton'
-      />
+      {!APP_UPGRADE_ERRORS.includes(error) && (
+        <Button
+          isCompact
+          variant='outlined'
+          label={t(error ? 'retry' : 'update_install')}
+          onPress={handleRetry}
+          style={styles.action}
+          testID='UpdateRetryButton'
+        />
+      )}
     </Notice>
   );
 };
 
 const FavouritesNotice = ({ changeCount }) => {
   const navigation = useNavigation();
-  const styles = useStyles(createStyles);
   const { t } = useTranslation();
   return (
     <Notice
@@ -83,7 +84,7 @@ const FavouritesNotice = ({ changeCount }) => {
   );
 };
 
-const createStyles = () => ({
+const styles = StyleSheet.create({
   banner: { gap: 10 },
   progress: { marginTop: 6 },
   action: { alignSelf: 'flex-start', marginTop: 6 },

@@ -1,5 +1,5 @@
 import remove from 'lodash-es/remove.js';
-import { getVisible, openApp, waitForText } from '../support/browserApp.js';
+import { getVisible, waitForText } from '../support/browserApp.js';
 import {
   buildPayload,
   BUNDLED_RELEASE,
@@ -11,6 +11,7 @@ import {
 } from '../support/catalogApi.js';
 import { installLogbook } from '../support/logbookActions.js';
 import { buildClient, buildEntry } from '../support/logbookFactory.js';
+import { openInEnglish, relaunchAt } from './product/actions.js';
 
 /** A real product whose label gives 1.25 to 2 L/ha. */
 const PRODUCT = { productId: 'nimbuz-17e01298', tradeName: 'Nimbuz' };
@@ -27,8 +28,6 @@ const editProductUses =
   };
 
 const lowerMaximumDose = editProductUses({ doseText: '1.25 - 1.5 L/ha', doseMax: '1.5' });
-
-const openInEnglish = (path, options) => openApp(path, { locale: 'en-US', ...options });
 
 /** Opens the app with its launch update waiting for the payload. `response` is the server's. */
 const openDuringDownload = async (path) => {
@@ -125,8 +124,30 @@ test('a retry from the banner installs the update, which survives a relaunch', a
   await getVisible(page, 'UpdateRetryButton').click();
   await getVisible(page, 'UpdateBanner').waitFor({ state: 'detached' });
 
-  await page.goto(new URL('/update', page.url()).href);
+  await relaunchAt(page, '/update');
   await expectInstalledVersion(page, NEXT_VERSION);
+});
+
+test('a retry does not reuse a damaged payload from the HTTP cache', async () => {
+  const bodies = ['{"damaged":true}', buildPayload()];
+  const sendCacheableBody = (response) =>
+    sendGzip(response.set('Cache-Control', 'public, max-age=31536000, immutable'), bodies.shift());
+  const page = await openInEnglish('/update', { catalogApi: createCatalogApi(sendCacheableBody) });
+  await waitForText(getVisible(page, 'UpdateResult'), FAILURE_TEXT);
+
+  await checkNow(page, 'Catalog updated');
+
+  await expectInstalledVersion(page, NEXT_VERSION);
+});
+
+test('the banner offers no retry for a catalog that needs a newer app', async () => {
+  const page = await openInEnglish('/', {
+    catalogApi: (_request, response) => sendRelease(response, { schemaVersion: 99 }),
+  });
+
+  await waitForText(getVisible(page, 'UpdateBanner'), FAILURE_TEXT);
+
+  expect(await getVisible(page, 'UpdateRetryButton').count()).toBe(0);
 });
 
 test('a changed favourite is reported, across a relaunch, until it is dismissed', async () => {

@@ -48,12 +48,12 @@ beforeEach(() => {
 afterEach(() => jest.useRealTimers());
 
 describe("on React Native's XMLHttpRequest", () => {
-  test('a request has cookies disabled and only an Accept header', async () => {
+  test('a request has cookies disabled and only constant headers', async () => {
     await respondWithChunks(source.getVersion(1), [PAYLOAD_TEXT], 0);
     const { url, headers, withCredentials } = lastRequest;
     expect({ url, headers, withCredentials }).toEqual({
       url: 'https://127.0.0.1/catalog/version?current=1',
-      headers: { accept: 'application/json' },
+      headers: { accept: 'application/json', 'cache-control': 'no-cache' },
       withCredentials: false,
     });
   });

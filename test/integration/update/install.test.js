@@ -61,6 +61,7 @@ describe('with a newer release on the server', () => {
     const headers = {
       accept: 'application/json',
       'accept-encoding': expect.stringContaining('gzip'),
+      'cache-control': 'no-cache',
       connection: 'keep-alive',
       host: new URL(server.baseUrl).host,
       'user-agent': expect.stringMatching(/^axios\/[\d.]+$/),
