@@ -19,12 +19,13 @@ const STOP_WORDS = new Set(
   'a al con contra de del el en la las los para y against and for in of on the'.split(' '),
 );
 
+/** The names of each product type, and of what it controls. */
 const TYPE_WORDS = {
-  herbicide: ['herbicida', 'herbicide'],
-  fungicide: ['fungicida', 'funguicida', 'fungicide'],
-  insecticide: ['insecticida', 'insecticide'],
-  acaricide: ['acaricida', 'acaricide', 'miticide'],
-  nematicide: ['nematicida', 'nematicide'],
+  herbicide: ['herbicida', 'herbicide', 'maleza', 'weed'],
+  fungicide: ['fungicida', 'funguicida', 'fungicide', 'hongo'],
+  insecticide: ['insecticida', 'insecticide', 'insecto'],
+  acaricide: ['acaricida', 'acaricide', 'miticide', 'acaro', 'mite'],
+  nematicide: ['nematicida', 'nematicide', 'nematodo', 'nematode'],
   fertilizer: ['fertilizante', 'fertilizer', 'abono'],
 };
 

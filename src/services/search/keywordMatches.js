@@ -27,7 +27,7 @@ const joinAlternatives = (conditions) => {
  * Adds `entityIds` to each keyword: by kind, a subquery of the entities with a word that starts with
  * it. Kinds without a match are left out. A keyword that is a crop's whole name selects crops by
  * that whole word, so that `papa` does not select papaya. A crop name of several words is added as
- * one more keyword, so that `pulgon tomate verde` is not read as pulgón verde on any tomato.
+ * one more keyword, so that `chile bell` is not read as chile and a pest that starts with `bell`.
  */
 const resolveKeywords = async (catalog, { keywords, phraseKeys }) => {
   const selects = keywords.map(
