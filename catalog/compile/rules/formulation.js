@@ -3,6 +3,9 @@ import uniq from 'lodash-es/uniq.js';
 
 const NO_FORMULATION = { formulation: null, formulationOrigin: null };
 
+/** SC also abbreviates "solución concentrada", which is SL and no suspension. */
+const AMBIGUOUS_SUFFIX = 'sc';
+
 const toResult = (formulation, formulationOrigin) =>
   formulation ? { formulation, formulationOrigin } : NO_FORMULATION;
 
@@ -44,10 +47,10 @@ const isSolution = (suffixes, codeFormulation) =>
 export const inferFormulations = (formulations, tradeNames, formulationCode) => {
   const codeFormulation = formulations.findByCode(formulationCode);
   const suffixes = tradeNames.map((tradeName) => readSuffix(formulations, tradeName));
-  // SC also abbreviates "solución concentrada", which is SL and no suspension.
-  const ambiguousSuffix = isSolution(suffixes, codeFormulation) ? 'sc' : null;
+  const isKnownSolution = isSolution(suffixes, codeFormulation);
+  const mayBeSolution = isKnownSolution || !codeFormulation;
   const mostStated = selectMostStated(
-    suffixes.filter(({ suffix }) => suffix !== ambiguousSuffix),
+    suffixes.filter(({ suffix }) => !(mayBeSolution && suffix === AMBIGUOUS_SUFFIX)),
     codeFormulation,
   );
   const shared = mostStated
@@ -56,7 +59,7 @@ export const inferFormulations = (formulations, tradeNames, formulationCode) => 
 
   return suffixes.map(({ suffix, candidates, isReliable }) => {
     if (candidates.length === 0 || candidates.includes(shared.formulation)) return shared;
-    const isCertain = isReliable && suffix !== ambiguousSuffix;
+    const isCertain = isReliable && !(isKnownSolution && suffix === AMBIGUOUS_SUFFIX);
     return isCertain ? toResult(candidates[0], 'tradeName') : NO_FORMULATION;
   });
 };

@@ -60,6 +60,7 @@ describe('formulation', () => {
     ['Ficticio 75 G', 'OTRO 75 PH', '002', null],
     ['Ficticio 720 SC', 'OTRO', '375', null],
     ['Ficticio 200 SC', 'OTRO 200 SL', '999', null],
+    ['Ficticio', 'OTRO 200 SC', '999', null],
     ['Ficticio 200 SC', 'OTRO 200 SL', '064', 'SC'],
     ['Ficticio 150 CS', 'OTRO 150 SL', '999', 'SL'],
   ])('%s beside %s with code %s is %s', (name, otherNames, code, formulationId) => {
