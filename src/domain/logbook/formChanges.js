@@ -70,9 +70,11 @@ export const getProductChanges = (values, { product, crop, typedName }) => {
     product ?? { tradeName: typedName, ingredients: [], groups: [] },
   );
   const inferredKind = values.isKindExplicit ? null : inferTreatmentKind(product, crop);
+  // As in the calculator, a catalog product's dose never passes to another trade name.
+  const keepsDose = values.productId === '' || snapshot.tradeName === values.tradeName;
   return {
     ...toFormValues(snapshot),
-    ...getSelectionChanges(values, inferredKind),
+    ...getSelectionChanges(keepsDose ? values : { ...values, dose: '' }, inferredKind),
     ...getIntervalChanges(readIntervalValues(product, { cropId: values.cropId }), values.tradeName),
   };
 };

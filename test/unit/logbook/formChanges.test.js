@@ -73,10 +73,20 @@ describe('changing the product', () => {
     });
   });
 
-  test('keeps a dose that the user typed', () => {
-    expect(getProductChanges({ ...values, dose: '1.8' }, { product: otherProduct }).dose).toBe(
+  test('drops a dose that was typed for the previous product', () => {
+    expect(getProductChanges({ ...values, dose: '1.8' }, { product: otherProduct }).dose).toBe('');
+  });
+
+  test('keeps a typed dose for the same name under another registration', () => {
+    const sameNameProduct = buildProduct({ id: 'ficticio-a-2' });
+    expect(getProductChanges({ ...values, dose: '1.8' }, { product: sameNameProduct }).dose).toBe(
       '1.8',
     );
+  });
+
+  test("from none keeps the calculator's dose", () => {
+    const draftValues = getNewEntryValues({ today, draft: { dose: '1.8' } });
+    expect(getProductChanges(draftValues, { product }).dose).toBe('1.8');
   });
 
   test('to a typed name drops the snapshot', () => {
