@@ -14,8 +14,9 @@ import { countExportEntries, readEntryBatches } from './exportEntries.js';
 const readLocalizedBatches = async ({ userDb, catalog }, filter, language, onBatch) => {
   const cropNamesEn = await loadEnglishCropNames(catalog);
   const localizeEntry = (entry) => {
-    const crop = { cropText: entry.cropText, cropNameEn: cropNamesEn.get(entry.cropId) };
-    return { ...entry, cropText: formatCropName(crop, language) };
+    const cropNameEn = cropNamesEn.get(entry.cropId);
+    const cropText = formatCropName({ cropText: entry.cropText, cropNameEn }, language);
+    return cropText === entry.cropText ? entry : { ...entry, cropText };
   };
   await readEntryBatches(userDb, filter, (entries) => onBatch(entries.map(localizeEntry)));
 };
