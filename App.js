@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -15,10 +14,15 @@ import { TranslationContext } from './src/hooks/useTranslation.js';
 import AppNavigator from './src/navigation/AppNavigator.js';
 import { darkTheme, lightTheme } from './src/themes/themes.js';
 
+/**
+ * It holds the open stores, so it must outlive `App`: Android remounts the root in the same runtime
+ * when it recreates the activity, possibly during a catalog update.
+ */
+export const queryClient = createQueryClient(showSaveErrorToast);
+
 /** The app. The entry point hands in `services`, its only access to the platform. */
 const App = ({ services }) => {
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
-  const [queryClient] = useState(() => createQueryClient(showSaveErrorToast));
   return (
     <GestureHandlerRootView style={[styles.root, { backgroundColor: theme.colors.header }]}>
       <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />

@@ -15,6 +15,7 @@ export const useAppStartup = (services) => {
     queryKey: ['appContext'],
     queryFn: () => createAppContext(services),
     staleTime: 'static',
+    gcTime: Infinity,
     structuralSharing: false,
   });
   const [selectedLanguage, setSelectedLanguage] = useState(null);

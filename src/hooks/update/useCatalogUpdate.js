@@ -7,13 +7,6 @@ import { useAppContext } from '../useAppContext.js';
 
 const STATE_QUERY_KEY = ['updateState'];
 
-/** One updater per `context`, the memoization key. */
-const getUpdater = memoize((context, queryClient) =>
-  createCatalogUpdater(context, (state) => queryClient.setQueryData(STATE_QUERY_KEY, state)),
-);
-
-const useUpdater = () => getUpdater(useAppContext(), useQueryClient());
-
 /** Refetches everything that was read from the previous catalog. User queries join it too. */
 const refreshQueries = async (queryClient) => {
   const predicate = ({ queryKey }) => queryKey[0] === 'catalog' || queryKey[0] === 'user';
@@ -24,28 +17,32 @@ const refreshQueries = async (queryClient) => {
 };
 
 /**
- * Checks for an update at launch and on each return to the foreground, if one is due, and refreshes
- * the screens when the catalog is replaced. Mount it once.
+ * One updater per `context`, the memoization key. Its catalog subscription is permanent, because an
+ * update can complete while the app is unmounted.
  */
+const getUpdater = memoize((context, queryClient) => {
+  const publishState = (state) => queryClient.setQueryData(STATE_QUERY_KEY, state);
+  const updater = createCatalogUpdater(context, publishState);
+  context.catalog.subscribe(() => {
+    publishState(updater.getState());
+    refreshQueries(queryClient);
+  });
+  return updater;
+});
+
+const useUpdater = () => getUpdater(useAppContext(), useQueryClient());
+
+/** Checks for a due update at launch and on each return to the foreground. Mount it once. */
 export const useAutomaticUpdates = () => {
-  const { catalog } = useAppContext();
-  const queryClient = useQueryClient();
   const updater = useUpdater();
 
   useEffect(() => {
-    const unsubscribeFromCatalog = catalog.subscribe(() => {
-      queryClient.setQueryData(STATE_QUERY_KEY, updater.getState());
-      refreshQueries(queryClient);
-    });
     const appStateSubscription = AppState.addEventListener('change', (appState) => {
       if (appState === 'active') updater.checkIfDue();
     });
     updater.checkIfDue();
-    return () => {
-      unsubscribeFromCatalog();
-      appStateSubscription.remove();
-    };
-  }, [catalog, queryClient, updater]);
+    return () => appStateSubscription.remove();
+  }, [updater]);
 };
 
 /** Returns the updater's current state: see `getState` in `createCatalogUpdater`. */
