@@ -29,3 +29,9 @@ test("the PDF writer does not log the report's HTML", () => {
 test("the PDF view does not log the file's path, which names the client", () => {
   expect(readAndroidSources('react-native-pdf')).not.toMatch(/showLog\(.*path/);
 });
+
+test('the Android file picker drops its cached launcher before each launch', () => {
+  expect(readAndroidSources('@dr.pogodin/react-native-fs')).toMatch(
+    /pickFileLauncher = null[^}]*getPickFileLauncher\(\)\.launch/,
+  );
+});
