@@ -1,16 +1,11 @@
 import { useCallback, useState } from 'react';
 import { Keyboard } from 'react-native';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { ConfirmContext } from '../hooks/useConfirm.js';
-import { useTranslation } from '../hooks/useTranslation.js';
 import BottomPanel from './BottomPanel.js';
-import Button from './Button.js';
-import ButtonRow from './ButtonRow.js';
-import EmptyState from './EmptyState.js';
+import Confirmation from './Confirmation.js';
 
 /** Provides `useConfirm` and renders its panel. */
 const ConfirmProvider = ({ children }) => {
-  const { t } = useTranslation();
   const [request, setRequest] = useState(null);
 
   const confirm = useCallback((options) => {
@@ -35,21 +30,7 @@ const ConfirmProvider = ({ children }) => {
           onClose={() => resolveRequest(false)}
           testID='ConfirmPanel'
         >
-          <EmptyState
-            icon={request.icon ?? TriangleAlert}
-            title={request.title}
-            message={request.message}
-            testID='ConfirmMessage'
-          >
-            <ButtonRow>
-              <Button
-                variant='outlined'
-                label={request.cancelLabel ?? t('cancel')}
-                onPress={() => resolveRequest(false)}
-              />
-              <Button label={request.confirmLabel} onPress={() => resolveRequest(true)} />
-            </ButtonRow>
-          </EmptyState>
+          <Confirmation {...request} onAnswer={resolveRequest} />
         </BottomPanel>
       )}
     </ConfirmContext>

@@ -4,23 +4,23 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import Trash from 'lucide-react-native/icons/trash';
 import BottomPanel from '../../components/BottomPanel.js';
 import Button from '../../components/Button.js';
+import Confirmation from '../../components/Confirmation.js';
 import EmptyState from '../../components/EmptyState.js';
 import IconButton from '../../components/IconButton.js';
 import { showToast } from '../../components/ToastHost.js';
 import { isPresetConflicting } from '../../domain/dose/presets.js';
 import { areUnitsCompatible } from '../../domain/dose/units.js';
 import { useDeletePreset } from '../../hooks/calculator/usePresets.js';
-import { useConfirm } from '../../hooks/useConfirm.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import PresetList from './PresetList.js';
 
 /** The header button that opens the saved presets, to load or delete one. */
 const PresetsButton = ({ calculator }) => {
   const { t } = useTranslation();
-  const confirm = useConfirm();
   const { mutate: deletePreset } = useDeletePreset();
   const [isOpen, setIsOpen] = useState(false);
   const [conflictingPreset, setConflictingPreset] = useState(null);
+  const [presetToDelete, setPresetToDelete] = useState(null);
 
   const handleOpen = () => {
     Keyboard.dismiss();
@@ -30,6 +30,7 @@ const PresetsButton = ({ calculator }) => {
   const handleClose = () => {
     setIsOpen(false);
     setConflictingPreset(null);
+    setPresetToDelete(null);
   };
 
   const handleSelect = (preset) => {
@@ -41,16 +42,34 @@ const PresetsButton = ({ calculator }) => {
     calculator.loadPreset(preset);
   };
 
-  const handleDelete = async (preset) => {
+  const handleDeleteAnswer = (isConfirmed) => {
+    if (!isConfirmed) {
+      setPresetToDelete(null);
+      return;
+    }
     handleClose();
-    const isConfirmed = await confirm({
-      icon: Trash,
-      title: t('preset_delete_title'),
-      message: preset.name,
-      confirmLabel: t('delete'),
-    });
-    if (!isConfirmed) return;
-    deletePreset(preset.id, { onSuccess: () => showToast({ title: t('preset_deleted') }) });
+    deletePreset(presetToDelete.id, { onSuccess: () => showToast({ title: t('preset_deleted') }) });
+  };
+
+  const renderContent = () => {
+    // Not `useConfirm`: iOS can refuse to present a modal while it dismisses another.
+    if (presetToDelete) {
+      return (
+        <Confirmation
+          icon={Trash}
+          title={t('preset_delete_title')}
+          message={presetToDelete.name}
+          confirmLabel={t('delete')}
+          onAnswer={handleDeleteAnswer}
+        />
+      );
+    }
+    if (conflictingPreset) {
+      return (
+        <PresetConflict preset={conflictingPreset} calculator={calculator} onClose={handleClose} />
+      );
+    }
+    return <PresetList onSelect={handleSelect} onDelete={setPresetToDelete} />;
   };
 
   return (
@@ -68,15 +87,7 @@ const PresetsButton = ({ calculator }) => {
         onClose={handleClose}
         testID='PresetsPanel'
       >
-        {conflictingPreset ? (
-          <PresetConflict
-            preset={conflictingPreset}
-            calculator={calculator}
-            onClose={handleClose}
-          />
-        ) : (
-          <PresetList onSelect={handleSelect} onDelete={handleDelete} />
-        )}
+        {renderContent()}
       </BottomPanel>
     </>
   );

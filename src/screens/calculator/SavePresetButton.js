@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { zodResolver } from '@hookform/resolvers/zod';
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import { useForm } from 'react-hook-form';
@@ -19,13 +20,20 @@ const SavePresetButton = ({ form, selection, use }) => {
   const [inputs, setInputs] = useState(null);
   const cropName =
     use && getLocalizedName({ name: use.cropName, nameEn: use.cropNameEn }, language);
+
+  // The panel's KeyboardAvoidingView ignores a keyboard that is already open when it mounts.
+  const openPanel = (parsedInputs) => {
+    Keyboard.dismiss();
+    setInputs(parsedInputs);
+  };
+
   return (
     <>
       <Button
         variant='outlined'
         icon={BookmarkPlus}
         label={t('preset_save')}
-        onPress={form.handleSubmit((parsedInputs) => setInputs(parsedInputs))}
+        onPress={form.handleSubmit(openPanel)}
         testID='SavePresetButton'
       />
       {inputs && (
@@ -74,7 +82,6 @@ const SavePresetPanel = ({ inputs, selection, defaultName, onClose }) => {
         label={t('name')}
         hint={describePreset(inputs, t)}
         isRequired
-        autoFocus
         selectTextOnFocus
         testID='PresetNameInput'
       />
