@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { useStyles } from '../hooks/useTheme.js';
 import AppText from './AppText.js';
 
@@ -7,6 +8,7 @@ const FieldFrame = ({ label, isRequired, isFocused, error, hint, style, children
   const styles = useStyles(createStyles);
   const note = error ?? hint;
   const color = error ? 'error' : 'muted';
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <View style={style}>
       <AppText aria-hidden variant='label' font='medium' color={color} style={styles.label}>
@@ -18,7 +20,6 @@ const FieldFrame = ({ label, isRequired, isFocused, error, hint, style, children
       {Boolean(note) && (
         <AppText
           role={error ? 'alert' : undefined}
-          aria-live={error ? 'polite' : undefined}
           variant='label'
           color={color}
           style={styles.note}
@@ -42,8 +43,7 @@ const createStyles = (theme) => ({
   },
   box: {
     minHeight: 54,
-    flexDirection: 'row',
-    alignItems: 'center',
+    justifyContent: 'center',
     padding: 1,
     borderWidth: 1,
     borderRadius: theme.radius,

@@ -17,7 +17,12 @@ const ModalOverlay = ({ label, onClose, children }) => {
       onRequestClose={onClose}
     >
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
-      <KeyboardAvoidingView behavior='padding' style={styles.content}>
+      <KeyboardAvoidingView
+        behavior='padding'
+        collapsable={false}
+        onAccessibilityEscape={onClose}
+        style={styles.content}
+      >
         <View style={[styles.content, { marginTop: insets.top + TOP_MARGIN }]}>{children}</View>
       </KeyboardAvoidingView>
     </Modal>

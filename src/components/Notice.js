@@ -3,6 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { useStyles } from '../hooks/useTheme.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
@@ -13,6 +14,7 @@ const ICONS = { info: Info, success: CircleCheck, warning: TriangleAlert, error:
 const Notice = ({ kind = 'info', title, message, trailing, children, style, ...viewProps }) => {
   const styles = useStyles(createStyles);
   const color = kind === 'info' ? 'text' : kind;
+  useAnnouncement(viewProps.role === 'alert' ? title || message : null);
   return (
     <View style={[styles.notice, styles[kind], style]} {...viewProps}>
       <Icon icon={ICONS[kind]} color={color} size={20} />

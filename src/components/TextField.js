@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { TextInput } from 'react-native';
+import { TextInput, View } from 'react-native';
 import { useFormField } from '../hooks/useFormField.js';
 import { useStyles, useTheme } from '../hooks/useTheme.js';
 import AppText from './AppText.js';
@@ -37,29 +37,35 @@ const TextField = ({
 
   return (
     <FieldFrame {...{ label, isRequired, isFocused, error, hint, style }}>
-      <TextInput
-        ref={inputRef}
-        aria-label={suffix ? `${label} (${suffix})` : label}
-        aria-invalid={Boolean(error)}
-        value={value}
-        onChangeText={handleChangeText}
-        onFocus={() => setIsFocused(true)}
-        onBlur={handleBlur}
-        autoComplete='off'
-        placeholderTextColor={colors.muted}
-        style={[styles.input, inputProps.multiline && styles.multiline]}
-        {...inputProps}
-      />
-      {Boolean(suffix) && (
-        <AppText aria-hidden color='muted' style={styles.suffix}>
-          {suffix}
-        </AppText>
-      )}
+      <View style={styles.row}>
+        <TextInput
+          ref={inputRef}
+          aria-label={suffix ? `${label} (${suffix})` : label}
+          aria-invalid={Boolean(error)}
+          accessibilityHint={error ?? hint}
+          value={value}
+          onChangeText={handleChangeText}
+          onFocus={() => setIsFocused(true)}
+          onBlur={handleBlur}
+          autoComplete='off'
+          // iOS scrolls a multiline input above the keyboard only if the input itself cannot scroll.
+          scrollEnabled={inputProps.multiline ? false : undefined}
+          placeholderTextColor={colors.muted}
+          style={[styles.input, inputProps.multiline && styles.multiline]}
+          {...inputProps}
+        />
+        {Boolean(suffix) && (
+          <AppText aria-hidden color='muted' style={styles.suffix}>
+            {suffix}
+          </AppText>
+        )}
+      </View>
     </FieldFrame>
   );
 };
 
 const createStyles = (theme) => ({
+  row: { flexDirection: 'row', alignItems: 'center' },
   input: {
     ...theme.typography.input,
     flex: 1,

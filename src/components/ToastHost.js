@@ -1,5 +1,4 @@
-import { AccessibilityInfo, StyleSheet } from 'react-native';
-import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { useTranslation } from '../hooks/useTranslation.js';
@@ -24,11 +23,6 @@ export const showSaveErrorToast = (error) =>
   Toast.show({ type: 'saveError', visibilityTime: LONG_DURATION_MS, props: { error } });
 
 const ToastNotice = ({ action, ...noticeProps }) => {
-  const { title } = noticeProps;
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
-
   const handleAction = () => {
     Toast.hide();
     action.onPress();

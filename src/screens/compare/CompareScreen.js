@@ -73,7 +73,6 @@ const CompareScreen = ({ navigation, route }) => {
         <Notice
           kind='warning'
           role='alert'
-          aria-live='polite'
           message={t('compare_same_product')}
           style={styles.notice}
           testID='DuplicateNotice'
