@@ -17,10 +17,14 @@ const createNativeProject = (platform) => ({
   resolver: 'react-native-worklets/jest/resolver',
   testMatch: ['<rootDir>/test/native/**/*.test.js'],
   modulePathIgnorePatterns: ['<rootDir>/build'],
-  // The entry that Metro uses. The CommonJS build makes worklets capture all of react-native.
-  moduleNameMapper: { '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src' },
+  // The entries that Metro uses. The worklets plugin miscompiles their CommonJS builds.
+  moduleNameMapper: {
+    '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   globalSetup: '<rootDir>/test/support/setUpCatalog.js',
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/native/doubles/installNativeModules.js'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${SOURCE_PACKAGES.join('|')})/)`],
