@@ -153,9 +153,9 @@ describe.each([
 });
 
 test('an entry saved in one time zone runs to its last minute in another', async () => {
-  setTimeZone('America/Cancun');
+  globalThis.setTimeZone('America/Cancun');
   await storeEntries([{ date: '2027-01-13', preHarvestDays: '7' }]);
-  setTimeZone('America/Tijuana');
+  globalThis.setTimeZone('America/Tijuana');
   const [site] = await loadStatuses(parseLocal('2027-01-20 23:59'), 'client-1');
   expect(summarizeSite(site).preHarvestDays).toBe('2027-01-21 00:00');
 });
