@@ -12,7 +12,7 @@ export default {
       },
       {
         title: 'Straight to the dose',
-        text: 'Type the pest and the crop, such as “cogollero maize”, and tap a product: it opens on that dose. Products marked “Has dose table” come first.',
+        text: 'Type the pest and the crop, such as “cogollero maize”, and tap a product: it opens on that crop’s doses. Pests go by their Spanish or scientific name. The closest names come first and, among them, those marked “Has dose table”.',
       },
       {
         title: 'Tomato and tomatillo',
@@ -121,7 +121,7 @@ export default {
       },
       {
         title: 'Comparing two products',
-        text: 'Tap the scales on a product and choose the other one, or tick two in Favourites, in “Same ingredients” or among the alternatives. Rows that differ are marked “Different”. “Swap” replaces either side.',
+        text: 'Tap the scales on a product and choose the other one. You can also tick two in “Same ingredients”, among the alternatives, or in Favourites after tapping “Compare”. Rows that differ are marked “Different”. “Swap” replaces either side.',
       },
     ],
   },

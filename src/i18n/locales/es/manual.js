@@ -12,7 +12,7 @@ export default {
       },
       {
         title: 'Directo a la dosis',
-        text: 'Escribe la plaga y el cultivo, como «cogollero maíz», y toca un producto: se abre en esa dosis. Los productos marcados «Con tabla de dosis» aparecen primero.',
+        text: 'Escribe la plaga y el cultivo, como «cogollero maíz», y toca un producto: se abre en las dosis de ese cultivo. Primero aparecen los nombres más parecidos y, entre ellos, los marcados «Con tabla de dosis».',
       },
       {
         title: 'Jitomate y tomate',
@@ -121,7 +121,7 @@ export default {
       },
       {
         title: 'Comparar dos productos',
-        text: 'Toca la balanza en una ficha y elige el otro producto, o marca dos en Favoritos, en «Mismos ingredientes» o entre las alternativas. Lo que cambia lleva la marca «Diferente». «Cambiar» sustituye cualquiera de los dos.',
+        text: 'Toca la balanza en una ficha y elige el otro producto. También puedes marcar dos en «Mismos ingredientes», entre las alternativas o en Favoritos, después de tocar «Comparar». Lo que cambia lleva la marca «Diferente». «Cambiar» sustituye cualquiera de los dos.',
       },
     ],
   },
