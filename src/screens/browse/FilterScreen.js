@@ -30,11 +30,7 @@ const FilterScreen = ({ navigation, route }) => {
     [],
   );
 
-  const applyFilter = () =>
-    navigation.navigate('ProductList', {
-      title: selections.length === 1 ? selections[0].label : t('search_group_product'),
-      filter,
-    });
+  const applyFilter = () => navigation.navigate('ProductList', { filter });
 
   const renderChoices = (field, values) => (
     <FilterChoices

@@ -18,12 +18,12 @@ import { useFilterSelections } from '../../hooks/browse/useFilterSelections.js';
 import { useStyles } from '../../hooks/useTheme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 
-/** The products that match a filter, those with a use table first. Params: `title` and `filter`. */
+/** The products that match the `filter` param. A filter of one value is titled with its label. */
 const ProductListScreen = ({ navigation, route }) => {
-  const { title, filter } = route.params;
   const { t } = useTranslation();
+  const { filter, title = t('search_group_product') } = route.params;
   const { data: count } = useFilteredProductCount(filter);
-  const filterSelections = useFilterSelections(filter);
+  const { selections, entities } = useFilterSelections(filter);
   const pagedProducts = useFilteredProducts(filter);
 
   const editFilter = () => {
@@ -34,11 +34,16 @@ const ProductListScreen = ({ navigation, route }) => {
 
   return (
     <Screen testID='ProductListScreen'>
-      <ScreenHeader title={title} actions={<FilterButton onPress={editFilter} />} />
+      <ScreenHeader
+        title={selections.length === 1 ? selections[0].label : title}
+        actions={<FilterButton onPress={editFilter} />}
+      />
       {count > 0 && <SectionStrip title={t('product_count', { count })} testID='ProductCount' />}
       <PagedProductList
         pagedProducts={pagedProducts}
-        ListHeaderComponent={<FilterNotes filter={filter} {...filterSelections} />}
+        ListHeaderComponent={
+          <FilterNotes filter={filter} selections={selections} entities={entities} />
+        }
         ListEmptyComponent={
           <EmptyState icon={SearchX} title={t('no_matches')} message={t('filter_no_products')}>
             <Button variant='outlined' label={t('filter_title')} onPress={editFilter} />

@@ -28,6 +28,18 @@ test('the search box narrows the selected segment', async () => {
   expect(await waitForText(getEntryRows(page), 'frugiperda')).toContain('Gusano cogollero');
 });
 
+test('an open product list is titled in the newly selected language', async () => {
+  const page = await openApp('/browse');
+  await getEntryRows(page).filter({ hasText: 'Aguacate' }).click();
+  for (const testID of ['HomeTab', 'MenuButton', 'MenuLanguage']) {
+    await getVisible(page, testID).click();
+  }
+  await page.getByText('English').click();
+  await getVisible(page, 'BrowseTab').click();
+  const heading = getVisible(page, 'ProductListScreen').getByRole('heading').first();
+  expect(await heading.innerText()).toBe('Avocado');
+});
+
 test('the insecticide list keeps under 250 rows mounted after a long scroll', async () => {
   const page = await openApp();
   await page.getByRole('button', { name: 'Insecticida' }).click();
