@@ -16,6 +16,10 @@ export const formatEntityName = ({ t, language }, entity) =>
 
 /** Returns the synonym through which a query found `entity`, unless a name on its row matches. */
 export const getMatchedSynonym = ({ scientificName, queryKey, matchedTerm }, displayedName) => {
-  const containsQuery = (name) => name && toSearchKey(name).includes(queryKey);
-  return matchedTerm && ![displayedName, scientificName].some(containsQuery) ? matchedTerm : null;
+  if (!matchedTerm) return null;
+  const isShown = [displayedName, scientificName]
+    .filter(Boolean)
+    .map(toSearchKey)
+    .some((nameKey) => nameKey.includes(queryKey) || nameKey === toSearchKey(matchedTerm));
+  return isShown ? null : matchedTerm;
 };

@@ -13,7 +13,7 @@ const NoMatches = ({ text, onSearch }) => {
   return (
     <EmptyState
       title={t('no_matches')}
-      message={suggestion ? null : t('search_no_matches_hint')}
+      message={suggestion ? null : t('search_coverage_hint')}
       testID='NoMatches'
     >
       {Boolean(suggestion) && (

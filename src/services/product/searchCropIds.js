@@ -1,6 +1,6 @@
 import { sqltag as sql } from 'sql-template-tag';
 import { parseSearchQuery } from '../../domain/search/searchQuery.js';
-import { buildRankSql, runQuery } from '../search/searchSql.js';
+import { runQuery, selectTermMatches } from '../search/searchSql.js';
 
 /**
  * Returns the ids of the crops whose name or synonym matches `text`, best first. Unlike the global
@@ -11,8 +11,7 @@ export const searchCropIds = async (catalog, text) => {
   if (query.key === '') return [];
   const rows = await runQuery(
     catalog,
-    sql`SELECT entityId FROM searchTerms WHERE kind = 'crop' AND instr(searchKey, ${query.key})
-      GROUP BY entityId ORDER BY min(${buildRankSql(query)}), entityId`,
+    sql`SELECT entityId FROM (${selectTermMatches('crop', query)}) ORDER BY matchRank, entityId`,
   );
   return rows.map(({ entityId }) => entityId);
 };

@@ -1,10 +1,8 @@
 import differenceBy from 'lodash-es/differenceBy.js';
 import sortBy from 'lodash-es/sortBy.js';
 import { join, raw, sqltag as sql } from 'sql-template-tag';
+import { MIN_SELECTIVE_KEYWORD_LENGTH } from '../../domain/search/searchQuery.js';
 import { buildPrefixSql, runQuery, selectProductsByName } from './searchSql.js';
-
-/** A shorter keyword starts so many names that it selects most of the catalog. */
-const MIN_ANCHOR_LENGTH = 3;
 
 /** For each kind of entity, the condition on `records` that a record has one of `entityIds`. */
 const RECORD_CONDITIONS = {
@@ -24,15 +22,32 @@ const joinAlternatives = (conditions) => {
 };
 
 /**
- * Adds `entityIds` to each keyword: by kind, a subquery of the entities with a word that starts with
- * it. Kinds without a match are left out. A keyword that is a crop's whole name selects crops by
- * that whole word, so that `papa` does not select papaya. A crop name of several words is added as
- * one more keyword, so that `chile bell` is not read as chile and a pest that starts with `bell`.
+ * Selects the entities of `kind` with a word that starts with the keyword. A crop's whole name
+ * selects crops by that whole word (`papas` is not papaya), and only the pests whose whole name is
+ * in `queryKey` (`trips en cebolla` is not trips de la cebolla on another crop).
  */
-const resolveKeywords = async (catalog, { keywords, phraseKeys }) => {
+const selectEntityIds = ({ stem, singularKeys }, { kind, isCropName }, queryKey) => {
+  if (kind === 'pest' && isCropName) {
+    return sql`(SELECT entityId FROM searchTerms
+      WHERE kind = 'pest' AND instr(${queryKey}, searchKey) AND instr(searchKey, ${stem}))`;
+  }
+  const condition =
+    kind === 'crop' && isCropName
+      ? sql`word IN (${join(singularKeys)})`
+      : buildPrefixSql('word', stem);
+  return sql`(SELECT entityId FROM termWords WHERE ${condition} AND kind = ${kind})`;
+};
+
+/**
+ * Adds `entityIds` to each keyword: a subquery for each kind of entity that it matches. A crop name
+ * of several words is added as one more keyword, so that `chile bell` is not read as chile and a
+ * pest that starts with `bell`.
+ */
+const resolveKeywords = async (catalog, { key, keywords, phraseKeys }) => {
   const selects = keywords.map(
-    ({ stem }) => sql`SELECT DISTINCT ${stem} AS stem, kind,
-      EXISTS (SELECT 1 FROM searchTerms WHERE kind = 'crop' AND searchKey = ${stem}) AS isCropName
+    ({ stem, singularKeys }) => sql`SELECT DISTINCT ${stem} AS stem, kind,
+      EXISTS (SELECT 1 FROM searchTerms WHERE kind = 'crop' AND searchKey IN (${join(singularKeys)}))
+        AS isCropName
     FROM termWords WHERE ${buildPrefixSql('word', stem)}`,
   );
   const cropPhraseSelect = sql`SELECT searchKey, kind, 1 FROM searchTerms
@@ -40,18 +55,16 @@ const resolveKeywords = async (catalog, { keywords, phraseKeys }) => {
   const rows = await runQuery(catalog, join([...selects, cropPhraseSelect], ' UNION ALL '));
   const cropPhrases = differenceBy(rows, keywords, 'stem').map(({ stem }) => ({
     stem,
+    singularKeys: [stem],
     isPhrase: true,
   }));
 
-  const selectEntityIds = ({ stem, kind, isCropName }) => {
-    const condition =
-      kind === 'crop' && isCropName ? sql`word = ${stem}` : buildPrefixSql('word', stem);
-    return [kind, sql`(SELECT entityId FROM termWords WHERE ${condition} AND kind = ${kind})`];
-  };
   return [...keywords, ...cropPhrases].map((keyword) => ({
     ...keyword,
     entityIds: Object.fromEntries(
-      rows.filter((row) => row.stem === keyword.stem).map(selectEntityIds),
+      rows
+        .filter((row) => row.stem === keyword.stem)
+        .map((row) => [row.kind, selectEntityIds(keyword, row, key)]),
     ),
   }));
 };
@@ -59,9 +72,15 @@ const resolveKeywords = async (catalog, { keywords, phraseKeys }) => {
 const buildRecordConditions = ({ entityIds }, kinds) =>
   kinds.map((kind) => entityIds[kind] && RECORD_CONDITIONS[kind](entityIds[kind]));
 
+/** A whole number matches no longer one: `1%` is not the `15` of `3.15%`. */
+const buildNameCondition = ({ stem, isWholeNumber }) =>
+  isWholeNumber
+    ? sql`searchWords || ' ' GLOB ${`* ${stem}[^0-9]*`}`
+    : sql`instr(searchWords, ${` ${stem}`})`;
+
 const buildProductCondition = (keyword) =>
   joinAlternatives([
-    sql`instr(searchWords, ${` ${keyword.stem}`})`,
+    buildNameCondition(keyword),
     ...buildRecordConditions(keyword, PRODUCT_KINDS),
     keyword.type &&
       sql`EXISTS (SELECT 1 FROM recordTypes WHERE recordId = records.id AND type = ${keyword.type})`,
@@ -89,7 +108,7 @@ const buildNamedUseCondition = (keywords, kind) =>
   );
 
 const canBeAnchor = ({ stem, type, isPhrase }) =>
-  !type && !isPhrase && stem.length >= MIN_ANCHOR_LENGTH;
+  !type && !isPhrase && stem.length >= MIN_SELECTIVE_KEYWORD_LENGTH;
 
 /** Selects the products that match the keyword that is likely to match the fewest. */
 const selectCandidates = (keywords) => {

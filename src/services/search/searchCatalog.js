@@ -4,6 +4,7 @@ import { join, sqltag as sql } from 'sql-template-tag';
 import {
   MATCH_RANKS,
   MIN_QUERY_LENGTH,
+  MIN_SELECTIVE_KEYWORD_LENGTH,
   parseSearchQuery,
 } from '../../domain/search/searchQuery.js';
 import { listProductTypes } from './productTypes.js';
@@ -31,7 +32,9 @@ const findEntities = (catalog, query) => {
 };
 
 const findTypes = async (catalog, { keywords }) => {
-  const types = keywords.map((keyword) => keyword.type);
+  const types = keywords
+    .filter(({ stem }) => stem.length >= MIN_SELECTIVE_KEYWORD_LENGTH)
+    .map(({ type }) => type);
   if (types.length === 0 || !types.every(Boolean)) return [];
   const rows = await listProductTypes(catalog, types);
   return rows.map((row) => ({ ...row, matchRank: MATCH_RANKS.exact }));

@@ -1,7 +1,7 @@
 import { join, raw, sqltag as sql } from 'sql-template-tag';
 import { sortByLocalizedName } from '../../domain/search/entityLabels.js';
 import { parseSearchQuery } from '../../domain/search/searchQuery.js';
-import { buildRankSql, runQuery } from './searchSql.js';
+import { runQuery, selectTermMatches } from './searchSql.js';
 
 /**
  * A crop, pest, ingredient or company.
@@ -42,8 +42,7 @@ const buildColumnsSql = (kind) => {
 /** Selects the entities of `kind` that match a parsed `query`: best rank, then most products. */
 export const selectEntityMatches = (kind, query) => sql`SELECT ${buildColumnsSql(kind)},
     ${query.key} AS queryKey, matchedTerm, matchRank
-  FROM (SELECT entityId, term AS matchedTerm, min(${buildRankSql(query)}) AS matchRank
-    FROM searchTerms WHERE kind = ${kind} AND instr(searchKey, ${query.key}) GROUP BY entityId)
+  FROM (${selectTermMatches(kind, query)})
   CROSS JOIN ${raw(ENTITY_TABLES[kind].tableName)} ON id = entityId
   WHERE productCount > 0 ORDER BY matchRank, productCount DESC, sortKey`;
 

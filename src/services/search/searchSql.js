@@ -1,4 +1,4 @@
-import { raw, sqltag as sql } from 'sql-template-tag';
+import { join, raw, sqltag as sql } from 'sql-template-tag';
 import { MATCH_RANKS } from '../../domain/search/searchQuery.js';
 import { PRODUCT_SUMMARY_COLUMNS, PRODUCT_SUMMARY_JOINS } from '../catalog/productSummary.js';
 
@@ -31,6 +31,17 @@ export const buildRankSql = ({ key, words }) => sql`CASE
   WHEN instr(searchWords, ${words}) THEN ${inlineInteger(MATCH_RANKS.wordPrefix)}
   WHEN instr(searchKey, ${key}) THEN ${inlineInteger(MATCH_RANKS.substring)}
   ELSE ${inlineInteger(MATCH_RANKS.otherFields)} END`;
+
+/** Selects `entityId`, `matchedTerm` and `matchRank` of each entity of `kind` that matches `query`. */
+export const selectTermMatches = (kind, query) => {
+  const isExact = sql`searchKey IN (${join(query.singularKeys)})`;
+  return sql`SELECT entityId, term AS matchedTerm, min(termRank) AS matchRank FROM (
+      SELECT entityId, term, ${buildRankSql(query)} AS termRank
+      FROM searchTerms WHERE kind = ${kind} AND instr(searchKey, ${query.key})
+      UNION ALL SELECT entityId, term, ${inlineInteger(MATCH_RANKS.exact)}
+      FROM searchTerms WHERE kind = ${kind} AND ${isExact})
+    GROUP BY entityId`;
+};
 
 /** The order of every product list. `sortOrder` is the alphabetical position. */
 const PRODUCT_ORDER = raw('ORDER BY matchRank, hasUseTable DESC, sortOrder');

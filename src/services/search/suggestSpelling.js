@@ -1,8 +1,9 @@
 import range from 'lodash-es/range.js';
 import { join, sqltag as sql } from 'sql-template-tag';
-import { isStopWord, listTypeWords } from '../../domain/search/searchQuery.js';
+import { listTypeWords, MATCH_RANKS } from '../../domain/search/searchQuery.js';
 import { hasMatches } from '../../domain/search/searchResults.js';
-import { correctWord } from '../../domain/search/spelling.js';
+import { correctWord, listShorterQueries } from '../../domain/search/spelling.js';
+import { isStopWord } from '../../domain/search/words.js';
 import { splitWords } from '../../domain/text.js';
 import { searchCatalog } from './searchCatalog.js';
 import { buildPageSql, runQuery, selectProductsByName } from './searchSql.js';
@@ -42,12 +43,29 @@ const findCorrection = async (catalog, word) =>
     ? correctWord(word, [...listTypeWords(), ...(await listCandidateWords(catalog, word))])
     : word;
 
-/** Returns the likely spelling of a query that has no matches, or null if that has none either. */
+const isNamedByWord = ({ matchRank, tradeName = '' }, word) =>
+  matchRank === MATCH_RANKS.exact || splitWords(tradeName)[0] === word;
+
+/** Almost any word is part of some name, so a single word must be a whole name or a brand. */
+const findShorterQuery = async (catalog, words) => {
+  for (const text of listShorterQueries(words)) {
+    const { groups } = await searchCatalog(catalog, text);
+    const bestMatch = groups[0]?.items[0];
+    if (bestMatch && (text.includes(' ') || isNamedByWord(bestMatch, text))) return text;
+  }
+  return null;
+};
+
+/**
+ * For a query without matches, returns one that has some: its likely spelling, or else the query
+ * with fewer words. Returns null when there is none.
+ */
 export const suggestSpelling = async (catalog, text) => {
   const words = splitWords(text);
   if (words.length > MAX_WORD_COUNT) return null;
   const corrections = await Promise.all(words.map((word) => findCorrection(catalog, word)));
-  const suggestion = corrections.join(' ');
-  if (suggestion === words.join(' ')) return null;
-  return hasMatches(await searchCatalog(catalog, suggestion)) ? suggestion : null;
+  const correctedText = corrections.join(' ');
+  const isCorrected = correctedText !== words.join(' ');
+  if (isCorrected && hasMatches(await searchCatalog(catalog, correctedText))) return correctedText;
+  return findShorterQuery(catalog, words);
 };

@@ -68,6 +68,12 @@ test('"No matches" links to the advanced filter', async () => {
   expect(await getVisible(page, 'ApplyFilterButton').innerText()).toBe('Apply');
 });
 
+test('a pest that the catalog lacks is not blamed on spelling', async () => {
+  const page = await openApp();
+  await getVisible(page, 'SearchInput').fill('garrapata');
+  expect(await getVisible(page, 'NoMatches').innerText()).toContain('No tenemos todas las plagas');
+});
+
 test('a prohibited ingredient is answered with its date', async () => {
   const page = await openApp();
   await searchFor(page, 'carbofuran');

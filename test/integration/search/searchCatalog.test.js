@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { getMatchedSynonym } from '../../../src/domain/search/entityLabels.js';
 import { EXAMPLE_QUERIES } from '../../../src/domain/search/searchQuery.js';
 import { hasMatches } from '../../../src/domain/search/searchResults.js';
 import { searchCatalog } from '../../../src/services/search/searchCatalog.js';
@@ -51,6 +52,24 @@ describe('entities', () => {
     expect(await findBestMatch(text)).toMatchObject(expectedMatch);
   });
 
+  test.each([
+    ['chiles', 'Chile'],
+    ['limones', 'Limón'],
+    ['nueces', 'Nogal'],
+    ['strawberries', 'Fresa'],
+    ['arañas rojas', 'Araña roja'],
+  ])('the plural %s finds %s first', async (text, expectedName) => {
+    expect((await findBestMatch(text)).name).toBe(expectedName);
+  });
+
+  test('a plural does not show the singular as a synonym', async () => {
+    expect(getMatchedSynonym(await findBestMatch('chiles'), 'Chile')).toBeNull();
+  });
+
+  test('filler words do not hide an ingredient', async () => {
+    expect((await findBestMatch('dosis de glifosato')).name).toBe('Glifosato');
+  });
+
   test('a group says when it has more matches than it shows', async () => {
     expect((await findGroup('gusano', 'pest')).hasMore).toBe(true);
     expect((await findGroup('tomate', 'crop')).hasMore).toBe(false);
@@ -101,14 +120,34 @@ describe('no matches', () => {
     expect(await suggestSpelling(catalog, text)).toBe(expectedSuggestion);
   });
 
-  test('a correction without matches is not suggested', async () => {
-    expect(await suggestSpelling(catalog, 'glifozato cogollero')).toBeNull();
+  test.each([
+    ['lannate 90', 'lannate'],
+    ['lorsban 480 em', 'lorsban'],
+    ['decis forte 1 litro', 'decis forte'],
+    ['herbicida selectivo para maíz', 'herbicida maiz'],
+    ['plagas del maíz', 'maiz'],
+    ['glifozato cogollero', null],
+    ['qqqqwwww 480', null],
+  ])('without a correction that matches, %s is shortened to %s', async (text, expectedText) => {
+    expect(await suggestSpelling(catalog, text)).toBe(expectedText);
   });
 });
 
 test.each(EXAMPLE_QUERIES)('the example query %s finds products', async (text) => {
   expect((await findGroup(text, 'product')).items.length).toBeGreaterThan(0);
 });
+
+test.each(['herbicida para maíz', 'fungicida jitomate', 'cenicilla en pepino', 'roya del café'])(
+  'every keystroke of %s has matches',
+  async (text) => {
+    const unmatchedTexts = [];
+    for (let length = text.indexOf(' '); length <= text.length; length += 1) {
+      const results = await searchCatalog(catalog, text.slice(0, length));
+      if (!hasMatches(results)) unmatchedTexts.push(results.text);
+    }
+    expect(unmatchedTexts).toEqual([]);
+  },
+);
 
 test('any text of up to 100 characters is answered', async () => {
   const shortWords = fc.array(fc.stringMatching(/^[a-z0-9]{1,3}$/), { maxLength: 25 });

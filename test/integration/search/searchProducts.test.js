@@ -72,6 +72,15 @@ describe('registration numbers', () => {
     expect(uniq(categories.map(getSignalWord))).toEqual(['danger']);
   });
 
+  test.each([
+    'Reg. RSCO-INAC-0119-390-009-011',
+    'Decis Forte (RSCO-INAC-0119-390-009-011)',
+    'RSC0-INAC-0119-390-009-011',
+  ])('%s gives the products of that number', async (text) => {
+    const numbers = getDistinctValues(await findProducts(text), 'registrationNo');
+    expect(numbers).toEqual(['RSCO-INAC-0119-390-009-011']);
+  });
+
   test('a whole number gives its trade names, those with a use table first', async () => {
     const products = await findProducts('rsco-inac-0119-390-009-011');
     expect(products[0].tradeName).toBe('Decis Forte');
@@ -85,6 +94,7 @@ describe('several words', () => {
     ['gusano cogollero en maíz', { cropIds: ['maiz'], pestIds: [ARMYWORM_ID] }],
     ['maíz spodoptera frugiperda', { cropIds: ['maiz'], pestIds: [ARMYWORM_ID] }],
     ['malezas en aguacate', { cropIds: ['aguacate'], types: ['herbicide'] }],
+    ['cómo controlar cogollero en maíz', { cropIds: ['maiz'], pestIds: [ARMYWORM_ID] }],
     ['fungicidas para papa', { cropIds: ['papa'], types: ['fungicide'] }],
   ])('%s gives the products of the filter %j', async (text, filter) => {
     const expectedProducts = await listFilteredProducts(catalog, filter, ALL_ROWS);
@@ -108,6 +118,25 @@ describe('several words', () => {
     const [bellPepper] = await searchEntities(catalog, { kind: 'crop', text: 'chile bell' });
     const products = await findProducts('insecticida chile bell');
     expect(getDistinctValues(products, 'cropId')).toEqual([bellPepper.id]);
+  });
+
+  test('the plural of a crop does not select a crop with the same stem', async () => {
+    expect(getDistinctValues(await findProducts('chiles'), 'cropId')).not.toContain('chilacayote');
+  });
+
+  test('a crop does not match through the name of a pest on another crop', async () => {
+    const products = await findProducts('trips en cebolla');
+    expect(getDistinctValues(products, 'cropId')).toEqual(['cebolla']);
+  });
+
+  test('a pest whose name contains a crop is found by its whole name', async () => {
+    const products = await findProducts('roya naranja');
+    expect(getDistinctValues(products, 'pestName')).toContain('Roya naranja');
+  });
+
+  test('a strength does not match a longer number', async () => {
+    expect(await findProducts('endectoplex 3.15%')).toHaveLength(1);
+    expect(await findProducts('endectoplex 1%')).toEqual([]);
   });
 
   test('the words of a name need not be adjacent', async () => {

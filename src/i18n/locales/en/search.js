@@ -27,6 +27,7 @@ export default {
   search_see_all_pest: 'See all pests',
   search_results_for: 'Results for “%{text}”',
   search_no_matches_hint: 'Check the spelling or try fewer words.',
+  search_coverage_hint: 'Not every pest and crop is listed. Try the product or its ingredient.',
   search_suggestion: 'Did you mean “%{text}”?',
   search_synonym: 'Also: %{synonym}',
   search_count_column: 'products',

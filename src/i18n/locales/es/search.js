@@ -27,6 +27,8 @@ export default {
   search_see_all_pest: 'Ver todas las plagas',
   search_results_for: 'Resultados de «%{text}»',
   search_no_matches_hint: 'Revisa cómo lo escribiste o prueba con menos palabras.',
+  search_coverage_hint:
+    'No tenemos todas las plagas ni todos los cultivos. Prueba con el producto o su ingrediente.',
   search_suggestion: '¿Quisiste decir «%{text}»?',
   search_synonym: 'También: %{synonym}',
   search_count_column: 'productos',
