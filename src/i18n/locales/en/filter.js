@@ -17,7 +17,7 @@ export default {
   filter_tox_green: 'Green · Caution',
   filter_tox_none: 'No category',
   filter_use_table_only:
-    'A crop or pest matches only products with a dose table. Others may be registered for it.',
+    'A crop or pest matches only products with a dose table or a crop list. Others may be registered for it.',
   filter_zero_count: '0 products: remove a filter',
   filter_no_products: 'No product matches every filter. Remove one.',
   filter_limit: 'You can choose up to %{max}.',

@@ -17,7 +17,7 @@ export default {
   filter_tox_green: 'Verde · Precaución',
   filter_tox_none: 'Sin categoría',
   filter_use_table_only:
-    'Por cultivo o plaga solo aparecen productos con tabla de dosis. Puede haber otros registrados.',
+    'Por cultivo o plaga solo aparecen productos con tabla de dosis o lista de cultivos. Puede haber otros registrados.',
   filter_zero_count: '0 productos: quita algún filtro',
   filter_no_products: 'Ningún producto cumple todos los filtros. Quita alguno.',
   filter_limit: 'Puedes elegir hasta %{max}.',
