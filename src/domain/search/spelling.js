@@ -12,7 +12,7 @@ const TWO_EDIT_WORD_LENGTH = 7;
 const NAME_WORD_PATTERN = /[a-z]{4}/;
 
 /**
- * Returns the element of `knownWords` that `word` most likely stands for: the shortest that starts
+ * Returns the element of `knownWords` that `word` most likely means: the shortest that starts
  * with it, or else the most frequent of the closest within the allowed edit distance, or else
  * `word` itself.
  */

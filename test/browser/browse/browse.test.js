@@ -21,6 +21,18 @@ test('the end of the index rail jumps to the last letter', async () => {
   expect(await waitForText(getEntryRows(page), /^Zan/)).toContain('Zanahoria');
 });
 
+test('the current letter stays at the top of a scrolled list', async () => {
+  const page = await openApp('/browse');
+  await getEntryRows(page).first().hover();
+  await page.mouse.wheel(0, 600);
+  await waitForText(getEntryRows(page), 'Azalea');
+  const listBox = await getVisible(page, 'EntryList').boundingBox();
+  const headingOffsets = await getVisible(page, 'LetterHeading').evaluateAll((headings) =>
+    headings.map((heading) => heading.getBoundingClientRect().y),
+  );
+  expect(headingOffsets).toContain(listBox.y);
+});
+
 test('the search box narrows the selected segment', async () => {
   const page = await openApp('/browse');
   await page.getByRole('tab', { name: 'Plaga' }).click();

@@ -30,11 +30,14 @@ test('only the rows that differ carry the word "Different"', async () => {
   );
 });
 
-test('the first side can be swapped', async () => {
+test.each([
+  [0, ['Javelin WG', 'Clavis']],
+  [1, ['Decis Forte', 'Javelin WG']],
+])('side %i can be swapped', async (sideIndex, expectedNames) => {
   const page = await openComparison('Decis Forte', 'Clavis');
-  await pickSide(page, 0, 'Javelin WG');
+  await pickSide(page, sideIndex, 'Javelin WG');
   await waitForText(getVisible(page, 'ProductSlot'), 'Javelin WG');
-  expect(await readComparedNames(page)).toEqual(['Javelin WG', 'Clavis']);
+  expect(await readComparedNames(page)).toEqual(expectedNames);
 });
 
 test('two alternatives open side by side on the dose for the crop and pest', async () => {

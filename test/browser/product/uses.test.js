@@ -15,7 +15,7 @@ test('a crop and pest query opens with that dose in the viewport of a small phon
   expect(doseBox.y + doseBox.height).toBeLessThan(tabBox.y);
 });
 
-test('a dose stands with its pest, sheet date, conditions and intervals', async () => {
+test('a dose card shows its pest, sheet date, conditions and intervals', async () => {
   const page = await openArmywormUse();
   const cardText = await getVisible(page, 'DoseCard').first().innerText();
   expect(cardText.split('\n')).toEqual(

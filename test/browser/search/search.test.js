@@ -28,6 +28,16 @@ test('the list of an ingredient opens on its products with a use table', async (
   expect((await row.boundingBox()).y).toBeLessThan(page.viewportSize().height / 2);
 });
 
+test('an ingredient leads to the band, composition and dose of one of its products', async () => {
+  const page = await openApp();
+  const results = await searchFor(page, 'glifosato');
+  await results.getByTestId('EntityRow').first().click();
+  await getProductRow(page.getByTestId('ProductList'), 'Faena Fuerte con Transorb 360').click();
+  expect(await getVisible(page, 'ToxicBand').innerText()).toContain('Precaución');
+  expect(await getVisible(page, 'CompositionSection').innerText()).toContain('HRAC 9');
+  expect(await getVisible(page, 'DoseText').first().innerText()).toContain('L/ha');
+});
+
 test('a dose is one query and one tap from launch', async () => {
   const page = await openApp();
   const results = await searchFor(page, 'gusano cogollero en maíz');

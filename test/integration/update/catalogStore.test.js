@@ -67,7 +67,7 @@ test.each([
   expect([catalog.getVersion(), await readVersion(catalog)]).toEqual([expected, expected]);
 });
 
-test('a stored catalog in another schema gives way to the bundled one', async () => {
+test('a stored catalog in another schema is replaced by the bundled one', async () => {
   await storeVersion5('UPDATE catalogMeta SET schemaVersion = 0');
   const { catalog } = await launchWithBundle(2);
   expect(await readVersion(catalog)).toBe(2);

@@ -243,11 +243,14 @@ describe('when the process is killed', () => {
   test.each([
     ['while inserting rows', DURING_INSERT],
     ['between the commit and the switch', '^settings.db .*catalog-b'],
-  ])('%s, the next launch has the old catalog and is not stuck', async (_stage, killPattern) => {
-    const app = await relaunchAfterKills([killPattern]);
-    await expectFailureWithoutChanges(app, 'interrupted');
-    expect(listCatalogFiles(app)).toEqual(['catalog-a.db', 'catalog-update.json']);
-  });
+  ])(
+    '%s, the next launch has the old catalog and reports the interruption',
+    async (_stage, killPattern) => {
+      const app = await relaunchAfterKills([killPattern]);
+      await expectFailureWithoutChanges(app, 'interrupted');
+      expect(listCatalogFiles(app)).toEqual(['catalog-a.db', 'catalog-update.json']);
+    },
+  );
 
   test('while checking, the next launch checks again', async () => {
     const app = await relaunchAfterKills([`"latestVersion":${NEXT_VERSION}`]);
