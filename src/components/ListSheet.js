@@ -1,6 +1,6 @@
+import { useRef } from 'react';
 import { View } from 'react-native';
 import BottomSheet from '@gorhom/bottom-sheet';
-import { FlashList } from '@shopify/flash-list';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles } from '../hooks/useTheme.js';
@@ -8,11 +8,10 @@ import { useTranslation } from '../hooks/useTranslation.js';
 import EmptyState from './EmptyState.js';
 import ModalOverlay from './ModalOverlay.js';
 import PanelHeader from './PanelHeader.js';
+import ResultList from './ResultList.js';
 import SearchField from './SearchField.js';
 
 const SNAP_POINTS = ['100%'];
-/** A new result list starts at its top instead of following the rows that it shares with the last. */
-const SCROLL_ANCHORING = { disabled: true };
 
 /**
  * A tall bottom sheet with a list, a search box when `onQueryChange` is given, and a pinned
@@ -33,6 +32,13 @@ const ListSheet = ({
   const insets = useSafeAreaInsets();
   const styles = useStyles(createStyles);
   const { t } = useTranslation();
+  const inputRef = useRef(null);
+
+  // Focusing the input while the sheet is still off screen would scroll the overlay.
+  const handleSnapIndexChange = (index) => {
+    if (autoFocus && index === 0) inputRef.current?.focus();
+  };
+
   if (!isOpen) return null;
   return (
     <ModalOverlay label={title} onClose={onClose}>
@@ -47,6 +53,7 @@ const ListSheet = ({
           enablePanDownToClose
           backgroundComponent={null}
           handleComponent={SheetHandle}
+          onChange={handleSnapIndexChange}
           onClose={onClose}
         >
           <View style={[styles.content, { paddingBottom: insets.bottom }]} testID={testID}>
@@ -57,14 +64,13 @@ const ListSheet = ({
                   value={query}
                   onChangeText={onQueryChange}
                   placeholder={placeholder ?? t('search')}
-                  autoFocus={autoFocus}
+                  ref={inputRef}
                   testID='SheetSearchInput'
                 />
               </View>
             )}
-            <FlashList
-              keyboardShouldPersistTaps='handled'
-              maintainVisibleContentPosition={SCROLL_ANCHORING}
+            <ResultList
+              resetKey={query}
               ListEmptyComponent={listProps.data && <EmptyState message={t('no_matches')} />}
               {...listProps}
             />

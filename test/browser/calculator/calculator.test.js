@@ -107,3 +107,11 @@ test('the total stays in view in the space that a keyboard leaves on a small pho
   const box = await getVisible(page, 'CalculatorTotal').filter({ hasText: '18 L' }).boundingBox();
   expect(box.y + box.height).toBeLessThanOrEqual(height);
 });
+
+test('the product picker opens with its title in view and its search box focused', async () => {
+  const page = await openApp('/calculator');
+  await getVisible(page, 'CalculatorProductField').click();
+  await page.locator('[data-testid="SheetSearchInput"]:focus').waitFor();
+  const titleBox = await page.getByRole('dialog').getByRole('heading').first().boundingBox();
+  expect(titleBox.y).toBeGreaterThan(32);
+});
