@@ -57,6 +57,7 @@ const REACT_NATIVE_GLOBALS = [
   'clearInterval',
   'clearTimeout',
   'performance',
+  'queueMicrotask',
   'requestAnimationFrame',
   'setImmediate',
   'setInterval',

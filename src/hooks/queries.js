@@ -1,11 +1,15 @@
 import {
   MutationCache,
+  notifyManager,
   QueryClient,
   useMutation,
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
 import { useAppContext } from './useAppContext.js';
+
+// The default scheduler is a timer, which delays every local result by up to a frame.
+notifyManager.setScheduler(queueMicrotask);
 
 /**
  * Creates the query client. All data is local, so nothing pauses offline or expires by age.

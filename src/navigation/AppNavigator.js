@@ -11,8 +11,6 @@ const DOCUMENT_TITLE = { enabled: false };
 
 /** The navigation container. `startsAtHome` ignores the link that launched the app. */
 const AppNavigator = ({ startsAtHome }) => {
-  useAutomaticUpdates();
-  useSystemSearch();
   const { colors, isDark } = useTheme();
   const navigationTheme = useMemo(
     () => ({
@@ -38,8 +36,16 @@ const AppNavigator = ({ startsAtHome }) => {
       documentTitle={DOCUMENT_TITLE}
     >
       <TabNavigator />
+      <BackgroundTasks />
     </NavigationContainer>
   );
+};
+
+/** A component of its own, so that the queries that these hooks follow re-render nothing else. */
+const BackgroundTasks = () => {
+  useAutomaticUpdates();
+  useSystemSearch();
+  return null;
 };
 
 export default AppNavigator;

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ROUTES, SHARED_ROUTES } from './routes.js';
@@ -28,4 +29,4 @@ const TabStack = ({ rootRoute }) => {
   );
 };
 
-export default TabStack;
+export default memo(TabStack);

@@ -9,6 +9,7 @@ export const useRecordRecentView = (productId) => {
     meta: { isErrorHandled: true },
   });
   useEffect(() => {
-    if (productId) mutate(productId);
+    // The timer lets the product paint first. It is not cleared, so a brief view counts too.
+    if (productId) setTimeout(() => mutate(productId), 0);
   }, [mutate, productId]);
 };
