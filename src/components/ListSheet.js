@@ -51,6 +51,7 @@ const ListSheet = ({
           enableDynamicSizing={false}
           enableContentPanningGesture={false}
           enablePanDownToClose
+          overDragResistanceFactor={0}
           backgroundComponent={null}
           handleComponent={SheetHandle}
           onChange={handleSnapIndexChange}

@@ -9,7 +9,7 @@ import AppText from './AppText.js';
 import IconButton from './IconButton.js';
 
 /** The header of an inner screen: back chevron (a cross when `isModal`), title and `actions`. */
-const ScreenHeader = ({ title, actions, isModal = false }) => {
+const ScreenHeader = ({ title, titleLineCount = 2, actions, isModal = false }) => {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const styles = useStyles(createStyles);
@@ -22,7 +22,7 @@ const ScreenHeader = ({ title, actions, isModal = false }) => {
         onPress={() => navigation.goBack()}
         testID='BackButton'
       />
-      <AppText variant='title' role='heading' numberOfLines={2} style={styles.title}>
+      <AppText variant='title' role='heading' numberOfLines={titleLineCount} style={styles.title}>
         {title}
       </AppText>
       {actions}

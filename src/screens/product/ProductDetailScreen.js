@@ -23,6 +23,8 @@ const ProductDetailScreen = ({ navigation, route }) => {
     <Screen testID='ProductDetail'>
       <ScreenHeader
         title={product && isNameHidden ? product.tradeName : t('product_title')}
+        // The title changes while scrolling, and a second line would shift the content.
+        titleLineCount={1}
         actions={
           product && (
             <>
