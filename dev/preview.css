@@ -34,7 +34,7 @@ body,
  * Covered screens and inactive tabs are hidden and keep their layout, as on a phone. Under
  * `display: none` a list measures its rows as empty, and mounts all of them.
  */
-#root :is([style*='display: none'], [aria-hidden='true']:has([role='heading'])) {
+#root :is([style*='display: none'], [aria-hidden='true'][style*='background-color']) {
   display: flex !important;
   visibility: hidden;
   content-visibility: hidden;

@@ -3,17 +3,13 @@ import Menu from 'lucide-react-native/icons/menu';
 import BrandMark from '../../components/BrandMark.js';
 import FilterButton from '../../components/FilterButton.js';
 import IconButton from '../../components/IconButton.js';
-import QueryBoundary from '../../components/QueryBoundary.js';
 import Screen from '../../components/Screen.js';
 import SearchField from '../../components/SearchField.js';
 import TabHeader from '../../components/TabHeader.js';
-import { isSearchable } from '../../domain/search/searchQuery.js';
 import { useCatalogNavigation } from '../../hooks/search/useCatalogNavigation.js';
-import { useCatalogSearch } from '../../hooks/search/useCatalogSearch.js';
 import { useSearchText } from '../../hooks/search/useSearchText.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
-import HomeList from './HomeList.js';
-import StripedEdge from './StripedEdge.js';
+import HomeBody from './HomeBody.js';
 
 const BRAND_MARK = <BrandMark size={32} />;
 
@@ -21,8 +17,6 @@ const BRAND_MARK = <BrandMark size={32} />;
 const HomeScreen = () => {
   const { t } = useTranslation();
   const [text, setText] = useSearchText();
-  const searchQuery = useCatalogSearch(text);
-  const results = isSearchable(searchQuery.data?.text ?? '') ? searchQuery.data : null;
   return (
     <Screen testID='HomeScreen'>
       <TabHeader title={t('search_app_name')} leading={BRAND_MARK} actions={<MemoizedMenuButton />}>
@@ -34,12 +28,7 @@ const HomeScreen = () => {
         />
         <FilterButton isBoxed />
       </TabHeader>
-      {!results && <StripedEdge />}
-      {searchQuery.isError ? (
-        <QueryBoundary query={searchQuery} />
-      ) : (
-        <HomeList results={results} onSearch={setText} />
-      )}
+      <HomeBody text={text} onSearch={setText} />
     </Screen>
   );
 };
