@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { getLocalizedName } from '../domain/search/entityLabels.js';
+import { useProductPrefetch } from '../hooks/product/useProduct.js';
 import { useStyles } from '../hooks/useTheme.js';
 import { useTranslation } from '../hooks/useTranslation.js';
 import AppText from './AppText.js';
@@ -9,13 +10,15 @@ import ToxicBadge from './ToxicBadge.js';
 
 /**
  * The list row of a product summary. `onPress` receives the product, and `trailing` stands at the
- * row's end, outside the pressable area.
+ * row's end, outside the pressable area. The product loads while the finger is still down.
  */
 const ProductRow = ({ product, onPress, trailing, testID = 'ProductRow', ...pressableProps }) => {
   const styles = useStyles(createStyles);
+  const prefetchProduct = useProductPrefetch();
   return (
     <View style={styles.row}>
       <Touchable
+        onPressIn={() => prefetchProduct(product.id)}
         onPress={() => onPress(product)}
         style={styles.content}
         testID={testID}

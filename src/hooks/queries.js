@@ -28,14 +28,22 @@ export const createQueryClient = (onMutationError) =>
     }),
   });
 
+const createCatalogQuery = (catalog, key, fetchData) => ({
+  queryKey: ['catalog', ...key],
+  queryFn: () => catalog.read(fetchData),
+});
+
 /** Runs `fetchData(catalogDatabase)` on one catalog version, cached under `['catalog', ...key]`. */
 export const useCatalogQuery = (key, fetchData, options) => {
   const { catalog } = useAppContext();
-  return useQuery({
-    queryKey: ['catalog', ...key],
-    queryFn: () => catalog.read(fetchData),
-    ...options,
-  });
+  return useQuery({ ...createCatalogQuery(catalog, key, fetchData), ...options });
+};
+
+/** Returns `prefetch(key, fetchData)`, which fills the cache of a `useCatalogQuery`. */
+export const useCatalogPrefetch = () => {
+  const { catalog } = useAppContext();
+  const queryClient = useQueryClient();
+  return (key, fetchData) => queryClient.prefetchQuery(createCatalogQuery(catalog, key, fetchData));
 };
 
 /** Runs `fetchData(context)`, which reads user data, cached under `['user', ...key]`. */

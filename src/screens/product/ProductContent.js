@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useDeferredValue, useMemo, useRef } from 'react';
+import { memo, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ScrollBody from '../../components/ScrollBody.js';
 import { groupByCrop, selectCrop } from '../../domain/product/uses.js';
@@ -14,14 +14,12 @@ import UsesSection from './uses/UsesSection.js';
 const NAME_SCROLL_OFFSET = 48;
 
 /** The scrolling sections of a product, in the order of a label. */
-const ProductContent = ({ product, cropId, pestId, onNameHiddenChange }) => {
+const ProductContent = ({ product, cropId, pestId, isFirstRender, onNameHiddenChange }) => {
   const navigation = useNavigation();
   const scrollViewRef = useRef(null);
   const usesOffsetRef = useRef(0);
   const crops = useMemo(() => groupByCrop(product.uses), [product]);
   const crop = selectCrop(crops, { cropId, pestId });
-  // Everything below the first dose renders in a second, interruptible pass.
-  const isFirstRender = useDeferredValue(false, true);
 
   const handleCropChange = (newCropId) => {
     navigation.setParams({ cropId: newCropId });

@@ -1,5 +1,5 @@
 import Scale from 'lucide-react-native/icons/scale';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import IconButton from '../../components/IconButton.js';
 import Screen from '../../components/Screen.js';
 import ScreenHeader from '../../components/ScreenHeader.js';
@@ -17,6 +17,8 @@ const ProductDetailScreen = ({ navigation, route }) => {
   const productQuery = useLocalizedProduct(productId);
   const product = productQuery.data;
   const [isNameHidden, setIsNameHidden] = useState(false);
+  // The heading and the first dose render first, and the rest in a second, interruptible pass.
+  const isFirstRender = useDeferredValue(!product, true);
   useRecordRecentView(product?.id);
 
   return (
@@ -26,7 +28,8 @@ const ProductDetailScreen = ({ navigation, route }) => {
         // The title changes while scrolling, and a second line would shift the content.
         titleLineCount={1}
         actions={
-          product && (
+          product &&
+          !isFirstRender && (
             <>
               <IconButton
                 icon={Scale}
@@ -46,6 +49,7 @@ const ProductDetailScreen = ({ navigation, route }) => {
             product={loadedProduct}
             cropId={cropId}
             pestId={pestId}
+            isFirstRender={isFirstRender}
             onNameHiddenChange={setIsNameHidden}
           />
         )}

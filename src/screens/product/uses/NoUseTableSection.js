@@ -1,21 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import FileText from 'lucide-react-native/icons/file-text';
 import AppText from '../../../components/AppText.js';
-import Button from '../../../components/Button.js';
 import Card from '../../../components/Card.js';
 import DetailField from '../../../components/DetailField.js';
 import { formatInterval } from '../../../domain/product/formatInterval.js';
-import { useSameRegistrationSheets } from '../../../hooks/product/useRelatedProducts.js';
 import { useTranslation } from '../../../hooks/useTranslation.js';
 import ReportButton from '../ReportButton.js';
 import Section from '../Section.js';
 import ApplicationButtons from './ApplicationButtons.js';
+import SameRegistrationLinks from './SameRegistrationLinks.js';
 
 /** The uses of a product without doses. `crops` are those that the regulator's record names. */
 const NoUseTableSection = ({ product, crops, cropId }) => {
   const navigation = useNavigation();
   const { t } = useTranslation();
-  const { data: sheetProducts = [] } = useSameRegistrationSheets(product.id);
   const useId = product.uses.find((use) => use.cropId === cropId)?.id;
 
   return (
@@ -37,20 +34,7 @@ const NoUseTableSection = ({ product, crops, cropId }) => {
           testID='ReportMissingButton'
         />
       </Card>
-      {sheetProducts.length > 0 && (
-        <AppText>{t('product_same_registration', { count: sheetProducts.length })}</AppText>
-      )}
-      {sheetProducts.map(({ id, tradeName }) => (
-        <Button
-          key={id}
-          variant='outlined'
-          isCompact
-          icon={FileText}
-          label={tradeName}
-          onPress={() => navigation.push('ProductDetail', { productId: id })}
-          testID='SameRegistrationLink'
-        />
-      ))}
+      <SameRegistrationLinks productId={product.id} />
       {crops.length > 0 && (
         <DetailField
           label={t('product_registry_crops')}
