@@ -5,6 +5,7 @@ import {
   parseSearchQuery,
 } from '../../domain/search/searchQuery.js';
 import { buildKeywordMatch } from './keywordMatches.js';
+import { buildUseColumns, NO_USE_COLUMNS } from './matchedUse.js';
 import {
   buildPrefixSql,
   buildRankSql,
@@ -18,7 +19,6 @@ const MAX_SHORT_KEY_LENGTH = 8;
 
 const FROM_PRODUCTS = raw('FROM products CROSS JOIN records ON records.id = products.recordId');
 const JOIN_USES = raw('LEFT JOIN uses ON uses.recordId = records.id');
-const NO_USE_COLUMNS = raw('NULL AS cropId, NULL AS pestId');
 const SQL_FALSE = raw('0');
 
 const selectByNamePrefix = (query) => sql`SELECT sortOrder, hasUseTable,
@@ -30,13 +30,6 @@ const selectByNumberPrefix = ({ key }) => sql`SELECT sortOrder, hasUseTable,
       ELSE ${inlineInteger(MATCH_RANKS.prefix)} END AS matchRank, ${NO_USE_COLUMNS}
   FROM records CROSS JOIN products ON products.recordId = records.id
   WHERE ${buildPrefixSql('registrationKey', key)}`;
-
-/** The crop that the keywords name, and the pest if they name only one. A name match has neither. */
-const buildUseColumns = ({ key }, { namesCrop, namesPest }) => sql`
-  min(CASE WHEN ${namesCrop ?? SQL_FALSE} AND NOT instr(searchKey, ${key}) THEN uses.cropId END)
-    AS cropId,
-  CASE WHEN max(${namesPest ?? SQL_FALSE}) AND NOT instr(searchKey, ${key})
-    AND min(uses.pestId) = max(uses.pestId) THEN min(uses.pestId) END AS pestId`;
 
 /** Selects the products whose name or number contains the query, or that satisfy `keywordMatch`. */
 const selectByAnyField = (query, keywordMatch) => {
