@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { formatNumber, parseDecimal } from './numbers.js';
 
 /** Encodes a translation key and its parameters as a validation message. */
-export const encodeMessage = (key, params) => JSON.stringify({ key, params });
+const encodeMessage = (key, params) => JSON.stringify({ key, params });
 
 /** Decodes a validation message: the result of `encodeMessage`, or a bare translation key. */
 export const decodeMessage = (message) =>

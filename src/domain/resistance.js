@@ -20,7 +20,7 @@ export const getRotationKeys = (groups) =>
   uniq(groups.map(({ rotationKey }) => rotationKey).filter(Boolean));
 
 /** Returns the rotation keys that two lists of groups have in common. */
-export const findSharedRotationKeys = (firstGroups, secondGroups) =>
+const findSharedRotationKeys = (firstGroups, secondGroups) =>
   intersection(getRotationKeys(firstGroups), getRotationKeys(secondGroups));
 
 /**

@@ -1,7 +1,7 @@
 import { toSortKey } from '../text.js';
 
 /** Returns the letter under which `name` is listed: `A` to `Z`, `Ñ`, or `#` for a digit. */
-export const getIndexLetter = (name) => {
+const getIndexLetter = (name) => {
   const sortKey = toSortKey(name);
   if (sortKey.startsWith('n~')) return 'Ñ';
   return /^[a-z]/.test(sortKey) ? sortKey[0].toUpperCase() : '#';

@@ -9,7 +9,6 @@ export default {
   close: 'Close',
   delete: 'Delete',
   done: 'Done',
-  edit: 'Edit',
   retry: 'Try again',
   save: 'Save',
   search: 'Search',

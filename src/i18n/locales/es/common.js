@@ -9,7 +9,6 @@ export default {
   close: 'Cerrar',
   delete: 'Eliminar',
   done: 'Listo',
-  edit: 'Editar',
   retry: 'Reintentar',
   save: 'Guardar',
   search: 'Buscar',
