@@ -1,4 +1,4 @@
-import { TextInput, View } from 'react-native';
+import { TextInput, useWindowDimensions, View } from 'react-native';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useStyles, useTheme } from '../hooks/useTheme.js';
@@ -7,12 +7,16 @@ import Icon from './Icon.js';
 import IconButton from './IconButton.js';
 
 const MAX_QUERY_LENGTH = 100;
+/** Below this window width, at the default text size, a descriptive placeholder is cut off. */
+const MIN_WIDTH_FOR_PLACEHOLDER = 340;
 
 /** A search box with a clear button. It fills the row that contains it. */
 const SearchField = ({ value, onChangeText, placeholder, ...inputProps }) => {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_PLACEHOLDER;
   return (
     <View style={styles.box}>
       <Icon icon={Search} color='muted' size={20} />
@@ -21,7 +25,7 @@ const SearchField = ({ value, onChangeText, placeholder, ...inputProps }) => {
         aria-label={placeholder}
         value={value}
         onChangeText={onChangeText}
-        placeholder={placeholder}
+        placeholder={isNarrow ? t('search') : placeholder}
         placeholderTextColor={colors.muted}
         maxLength={MAX_QUERY_LENGTH}
         autoCapitalize='none'

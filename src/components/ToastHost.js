@@ -7,8 +7,8 @@ import Notice from './Notice.js';
 
 const SHORT_DURATION_MS = 2500;
 const LONG_DURATION_MS = 6000;
-/** Keeps a toast above the tab bar or a form's footer. */
-const BOTTOM_OFFSET = 84;
+/** Keeps a toast above the tab bar and a floating button. */
+const BOTTOM_OFFSET = 144;
 
 /** Shows a toast. `action` is an optional `{label, onPress}`. */
 export const showToast = ({ kind = 'success', title, message, action }) =>
