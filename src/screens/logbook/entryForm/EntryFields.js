@@ -23,6 +23,7 @@ const EntryFields = ({ form, entryId, newClientId, newSite, isAuditOpen, onAudit
         control={control}
         name='method'
         label={t('logbook_field_method')}
+        multiline
         testID='MethodInput'
       />
       <TextField
