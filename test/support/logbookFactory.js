@@ -122,6 +122,7 @@ export const buildLogbook = ({
   const entries = times(entryCount, (index) => {
     const site = pickRandom(sites, random);
     const ageDays = Math.floor(((entryCount - 1 - index) * dayCount) / entryCount);
+    const areaHa = ((index % 400) + 1) / 4;
     return buildEntry({
       ...pickRandom(products, random),
       id: `entry-${index + 1}`,
@@ -131,7 +132,10 @@ export const buildLogbook = ({
       endTime: pickRandom([null, '09:30', '18:00'], random),
       pestText: 'Plaga ficticia',
       applicator: 'Cuadrilla 1',
-      notes: pickRandom([null, 'Viento ligero, sin lluvia.'], random),
+      treatedQuantity: String(areaHa),
+      totalProduct: String(areaHa * 1.5),
+      waterL: String(areaHa * 200),
+      notes: pickRandom([null, `Viento ligero, sin lluvia. Orden ${index + 1}.`], random),
     });
   });
   return { clients, sites, entries };

@@ -66,8 +66,19 @@ const createColumns = (t) => {
   ];
 };
 
-const serializeRecords = (records) =>
-  Papa.unparse(records, { newline: NEWLINE, escapeFormulae: FORMULA_PATTERN }) + NEWLINE;
+/** Most values repeat from entry to entry, so Papa Parse escapes each distinct one only once. */
+const serializeRecords = (records) => {
+  const cellsByValue = new Map();
+  const serializeCell = (value) => {
+    let cell = cellsByValue.get(value);
+    if (cell === undefined) {
+      cell = Papa.unparse([[value]], { escapeFormulae: FORMULA_PATTERN });
+      cellsByValue.set(value, cell);
+    }
+    return cell;
+  };
+  return records.map((record) => record.map(serializeCell).join(',') + NEWLINE).join('');
+};
 
 /** Returns the start of the CSV file: the byte order mark and the translated header record. */
 export const buildCsvHeader = (t) =>
