@@ -1,15 +1,10 @@
 import { useState } from 'react';
 import { filterByText } from '../domain/logbook/filterByText.js';
-import { joinParts } from '../domain/product/formatProduct.js';
-import { getLocalizedName } from '../domain/search/entityLabels.js';
+import { formatUseName } from '../domain/product/formatProduct.js';
 import { useTranslation } from '../hooks/useTranslation.js';
 import AppText from './AppText.js';
 import ListSheet from './ListSheet.js';
 import OptionRow from './OptionRow.js';
-
-/** Returns the crop, in `language`, and the pest of a catalog use row. */
-export const formatUseName = ({ cropName, cropNameEn, pestName }, language) =>
-  joinParts([getLocalizedName({ name: cropName, nameEn: cropNameEn }, language), pestName]);
 
 const getSearchText = (use) =>
   [use.cropName, use.cropNameEn, use.pestName, use.pestScientificName].join(' ');

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { getLocalizedName } from '../domain/search/entityLabels.js';
+import { formatUseName } from '../domain/product/formatProduct.js';
 import { useProductPrefetch } from '../hooks/product/useProduct.js';
 import { useStyles } from '../hooks/useTheme.js';
 import { useTranslation } from '../hooks/useTranslation.js';
@@ -44,11 +44,10 @@ const ProductRow = ({ product, onPress, trailing, testID = 'ProductRow', ...pres
 };
 
 /** Marks a product that has doses, and names the crop and pest through which it was found. */
-const UseTableMark = ({ product: { cropName, cropNameEn, pestName } }) => {
+const UseTableMark = ({ product }) => {
   const styles = useStyles(createStyles);
   const { t, language } = useTranslation();
-  const crop = getLocalizedName({ name: cropName, nameEn: cropNameEn }, language);
-  const use = [crop, pestName].filter(Boolean).join(' · ');
+  const use = formatUseName(product, language);
   return (
     <AppText variant='caption' font='bold' style={styles.mark} testID='UseTableMark'>
       {use ? t('search_has_dose_for', { use }) : t('search_has_use_table')}

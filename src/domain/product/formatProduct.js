@@ -2,6 +2,7 @@ import intersection from 'lodash-es/intersection.js';
 import uniq from 'lodash-es/uniq.js';
 import { PRODUCT_TYPES, USE_SCOPES } from '../catalog/constants.js';
 import { formatNumber } from '../numbers.js';
+import { getLocalizedName } from '../search/entityLabels.js';
 
 /** Joins the parts that are present with `separator`. */
 export const joinParts = (parts, separator = ' · ') => parts.filter(Boolean).join(separator);
@@ -74,3 +75,7 @@ export const formatPestNames = ({ t }, uses) => {
   const count = pestNames.length - MAX_LISTED_PEST_COUNT;
   return count > 0 ? t('product_names_and_more', { names, count }) : names;
 };
+
+/** Returns the crop, in `language`, and the pest of a catalog use row. */
+export const formatUseName = ({ cropName, cropNameEn, pestName }, language) =>
+  joinParts([getLocalizedName({ name: cropName, nameEn: cropNameEn }, language), pestName]);
