@@ -1,9 +1,11 @@
 import { getProduct } from '../../services/product/getProduct.js';
 import { useCatalogPrefetch, useCatalogQuery } from '../queries.js';
 
+const getProductKey = (productId) => ['product', productId ?? null];
+
 /** Queries `getProduct`. `data` is null for a withdrawn product and when `productId` is absent. */
 export const useProduct = (productId, options) =>
-  useCatalogQuery(['product', productId ?? null], (catalog) => getProduct(catalog, productId), {
+  useCatalogQuery(getProductKey(productId), (catalog) => getProduct(catalog, productId), {
     enabled: Boolean(productId),
     initialData: productId ? undefined : null,
     ...options,
@@ -13,5 +15,5 @@ export const useProduct = (productId, options) =>
 export const useProductPrefetch = () => {
   const prefetch = useCatalogPrefetch();
   return (productId) =>
-    prefetch(['product', productId], (catalog) => getProduct(catalog, productId));
+    prefetch(getProductKey(productId), (catalog) => getProduct(catalog, productId));
 };

@@ -3,7 +3,7 @@ import { useDeferredValue, useState } from 'react';
 import IconButton from '../../components/IconButton.js';
 import Screen from '../../components/Screen.js';
 import ScreenHeader from '../../components/ScreenHeader.js';
-import { useLocalizedProduct } from '../../hooks/product/useLocalizedProduct.js';
+import { useProduct } from '../../hooks/product/useProduct.js';
 import { useRecordRecentView } from '../../hooks/recents/useRecordRecentView.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import FavouriteButton from './FavouriteButton.js';
@@ -14,8 +14,7 @@ import ProductContent from './ProductContent.js';
 const ProductDetailScreen = ({ navigation, route }) => {
   const { productId, cropId, pestId } = route.params;
   const { t } = useTranslation();
-  const productQuery = useLocalizedProduct(productId);
-  const product = productQuery.data;
+  const { data: product } = useProduct(productId);
   const [isNameHidden, setIsNameHidden] = useState(false);
   // The heading and the first dose render first, and the rest in a second, interruptible pass.
   const isFirstRender = useDeferredValue(!product, true);
