@@ -80,12 +80,11 @@ export const findCommonUse = (commonCrops, { cropId, pestId }) => {
 };
 
 /**
- * Aligns the residue limits of two products by crop: `cropId`, then the crops with a limit on both
- * sides, then the others.
+ * Aligns two products' lists of residue limits by crop: `cropId`, then the crops with a limit on
+ * both sides, then the others.
  * @returns {AlignedCrop[]}
  */
-export const alignResidueLimits = (products, cropId) =>
-  sortBy(alignByCrop(products.map(({ residueLimits }) => residueLimits)), [
-    ({ id }) => id !== cropId,
-    (crop) => !hasBothSides(crop),
-  ]).map((crop) => markDifference(crop, toLimitKey));
+export const alignResidueLimits = (limitLists, cropId) =>
+  sortBy(alignByCrop(limitLists), [({ id }) => id !== cropId, (crop) => !hasBothSides(crop)]).map(
+    (crop) => markDifference(crop, toLimitKey),
+  );

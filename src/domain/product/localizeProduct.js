@@ -7,14 +7,15 @@ const CATALOG_LANGUAGE = 'es';
 
 const getCropSortKey = memoize(toSortKey);
 
-const localizeCropRows = (rows, language) =>
-  sortBy(
-    rows.map((row) => ({
-      ...row,
-      cropName: getLocalizedName({ name: row.cropName, nameEn: row.cropNameEn }, language),
-    })),
-    ({ cropName }) => getCropSortKey(cropName),
-  );
+/** Returns uses or residue limits with their crops named and ordered in `language`. */
+export const localizeCropRows = (rows, language) => {
+  if (language === CATALOG_LANGUAGE) return rows;
+  const localizedRows = rows.map((row) => ({
+    ...row,
+    cropName: getLocalizedName({ name: row.cropName, nameEn: row.cropNameEn }, language),
+  }));
+  return sortBy(localizedRows, ({ cropName }) => getCropSortKey(cropName));
+};
 
 /**
  * Returns `product` with its crops, ingredients and formulation named and ordered in `language`.
@@ -31,6 +32,5 @@ export const localizeProduct = (product, language) => {
       name: getLocalizedName(ingredient, language),
     })),
     uses: localizeCropRows(product.uses, language),
-    residueLimits: localizeCropRows(product.residueLimits, language),
   };
 };

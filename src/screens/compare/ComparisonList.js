@@ -4,18 +4,33 @@ import { memo, useState } from 'react';
 import { View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
+import QueryBoundary from '../../components/QueryBoundary.js';
 import SectionStrip from '../../components/SectionStrip.js';
+import { useResidueLimits } from '../../hooks/product/useResidueLimits.js';
+import { useIsFirstPass } from '../../hooks/useIsFirstPass.js';
 import { useStyles } from '../../hooks/useTheme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
-import { buildComparisonItems } from './buildComparisonItems.js';
+import { buildProductItems, buildResidueItems } from './buildComparisonItems.js';
 import ComparisonRow, { CELL_PADDING } from './ComparisonRow.js';
 
-/** The aligned rows of two products. */
+/** The aligned rows of two products. Residue limits come last, and load after the first pass. */
 const ComparisonList = ({ firstProduct, secondProduct, cropId, pestId }) => {
   const styles = useStyles(createStyles);
   const translator = useTranslation();
   const [expandedSections, setExpandedSections] = useState([]);
+  const isFirstPass = useIsFirstPass();
   const products = [firstProduct, secondProduct];
+  const limitQueries = [
+    useResidueLimits(firstProduct.id, { enabled: !isFirstPass }),
+    useResidueLimits(secondProduct.id, { enabled: !isFirstPass }),
+  ];
+  const incompleteQuery = limitQueries.find(({ isSuccess }) => !isSuccess);
+  const limitLists = limitQueries.map(({ data }) => data);
+  const itemOptions = { cropId, pestId, expandedSections };
+  const items = [
+    ...buildProductItems(translator, products, itemOptions),
+    ...(incompleteQuery ? [] : buildResidueItems(translator, limitLists, itemOptions)),
+  ];
 
   const itemRenderers = {
     row: ({ rowProps }) => <ComparisonRow products={products} {...rowProps} />,
@@ -43,10 +58,11 @@ const ComparisonList = ({ firstProduct, secondProduct, cropId, pestId }) => {
   return (
     <FlashList
       tabIndex={0}
-      data={buildComparisonItems(translator, products, { cropId, pestId, expandedSections })}
+      data={items}
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}
       renderItem={({ item }) => itemRenderers[item.type](item)}
+      ListFooterComponent={incompleteQuery && <QueryBoundary query={incompleteQuery} />}
       testID='ComparisonList'
     />
   );

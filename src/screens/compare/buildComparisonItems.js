@@ -76,38 +76,37 @@ const explainNoCommonCrops = ({ t }, products) => {
 };
 
 /**
- * Builds the list items of a comparison, each with a `type` and a unique `key`.
+ * Builds the list items that compare attributes and uses, each with a `type` and a unique `key`.
  * @param {object} translator - The result of `useTranslation`.
  * @param {object[]} products - Two products.
  * @param {{cropId?: string, pestId?: string, expandedSections: string[]}} options
  */
-export const buildComparisonItems = (
-  translator,
-  products,
-  { cropId, pestId, expandedSections },
-) => {
-  const { t } = translator;
+export const buildProductItems = (translator, products, { cropId, pestId, expandedSections }) => {
   const commonCrops = alignCommonCrops(products, cropId);
-  const limits = products.flatMap(({ residueLimits }) => residueLimits);
-  const sections = [
-    {
-      name: 'crops',
-      title: t('compare_common_crops'),
-      note: commonCrops.length === 0 && explainNoCommonCrops(translator, products),
-      crops: commonCrops,
-      Cell: DosesCell,
-    },
-    {
-      name: 'residues',
-      title: t('product_residues'),
-      note: limits.length === 0 ? t('not_available') : formatResidueNote(translator, limits),
-      crops: alignResidueLimits(products, cropId),
-      Cell: ResiduesCell,
-    },
-  ];
+  const section = {
+    name: 'crops',
+    title: translator.t('compare_common_crops'),
+    note: commonCrops.length === 0 && explainNoCommonCrops(translator, products),
+    crops: commonCrops,
+    Cell: DosesCell,
+  };
   return [
     ...buildCommonUseItems(commonCrops, { cropId, pestId }),
     ...buildAttributeItems(translator, products),
-    ...sections.flatMap((section) => buildSectionItems(section, expandedSections)),
+    ...buildSectionItems(section, expandedSections),
   ];
+};
+
+/** Builds the list items that compare `limitLists`, the residue limits of two products. */
+export const buildResidueItems = (translator, limitLists, { cropId, expandedSections }) => {
+  const { t } = translator;
+  const limits = limitLists.flat();
+  const section = {
+    name: 'residues',
+    title: t('product_residues'),
+    note: limits.length === 0 ? t('not_available') : formatResidueNote(translator, limits),
+    crops: alignResidueLimits(limitLists, cropId),
+    Cell: ResiduesCell,
+  };
+  return buildSectionItems(section, expandedSections);
 };

@@ -1,6 +1,7 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Scale from 'lucide-react-native/icons/scale';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
@@ -19,7 +20,6 @@ import Section from './Section.js';
 /** The ingredients and formulation, and the links to similar products and to Compare. */
 const CompositionSection = ({ product }) => {
   const navigation = useNavigation();
-  const { params } = useRoute();
   const translator = useTranslation();
   const { t } = translator;
   const { data: sameIngredientCount } = useSameIngredientCount(product.id);
@@ -45,14 +45,24 @@ const CompositionSection = ({ product }) => {
           testID='SameIngredientsButton'
         />
       )}
-      <Button
-        variant='outlined'
-        isCompact
-        icon={Scale}
-        label={t('product_compare')}
-        onPress={() => navigation.navigate('Compare', params)}
-      />
+      <CompareButton />
     </Section>
+  );
+};
+
+/** Opens Compare on the displayed product, crop and pest. */
+const CompareButton = () => {
+  const navigation = useNavigation();
+  const { params } = useRoute();
+  const { t } = useTranslation();
+  return (
+    <Button
+      variant='outlined'
+      isCompact
+      icon={Scale}
+      label={t('product_compare')}
+      onPress={() => navigation.navigate('Compare', params)}
+    />
   );
 };
 
@@ -94,4 +104,4 @@ const styles = StyleSheet.create({
   text: { flexShrink: 1 },
 });
 
-export default CompositionSection;
+export default memo(CompositionSection);

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useMemo, useRef } from 'react';
+import { memo, useDeferredValue, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ScrollBody from '../../components/ScrollBody.js';
+import SecondPass from '../../components/SecondPass.js';
 import { groupByCrop, selectCrop } from '../../domain/product/uses.js';
 import CompositionSection from './CompositionSection.js';
 import ProductHeading from './ProductHeading.js';
@@ -14,12 +15,13 @@ import UsesSection from './uses/UsesSection.js';
 const NAME_SCROLL_OFFSET = 48;
 
 /** The scrolling sections of a product, in the order of a label. */
-const ProductContent = ({ product, cropId, pestId, isFirstRender, onNameHiddenChange }) => {
+const ProductContent = ({ product, cropId, pestId, onNameHiddenChange }) => {
   const navigation = useNavigation();
   const scrollViewRef = useRef(null);
   const usesOffsetRef = useRef(0);
   const crops = useMemo(() => groupByCrop(product.uses), [product]);
   const crop = selectCrop(crops, { cropId, pestId });
+  const residueCrop = useDeferredValue(product.hasUseTable || cropId ? crop : null);
 
   const handleCropChange = (newCropId) => {
     navigation.setParams({ cropId: newCropId });
@@ -44,20 +46,17 @@ const ProductContent = ({ product, cropId, pestId, isFirstRender, onNameHiddenCh
               crops={crops}
               crop={crop}
               pestId={pestId}
-              isFirstRender={isFirstRender}
               onCropChange={handleCropChange}
             />
           ) : (
             <NoUseTableSection product={product} crops={crops} cropId={cropId} />
           )}
         </View>
-        {!isFirstRender && (
-          <>
-            <CompositionSection product={product} />
-            <ResidueSection product={product} crop={product.hasUseTable || cropId ? crop : null} />
-            <SourceSection product={product} />
-          </>
-        )}
+        <SecondPass>
+          <CompositionSection product={product} />
+          <ResidueSection product={product} crop={residueCrop} />
+          <SourceSection product={product} />
+        </SecondPass>
       </View>
     </ScrollBody>
   );

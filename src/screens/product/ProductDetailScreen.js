@@ -1,8 +1,9 @@
 import Scale from 'lucide-react-native/icons/scale';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import IconButton from '../../components/IconButton.js';
 import Screen from '../../components/Screen.js';
 import ScreenHeader from '../../components/ScreenHeader.js';
+import SecondPass from '../../components/SecondPass.js';
 import { useProduct } from '../../hooks/product/useProduct.js';
 import { useRecordRecentView } from '../../hooks/recents/useRecordRecentView.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
@@ -16,8 +17,6 @@ const ProductDetailScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const { data: product } = useProduct(productId);
   const [isNameHidden, setIsNameHidden] = useState(false);
-  // The heading and the first dose render first, and the rest in a second, interruptible pass.
-  const isFirstRender = useDeferredValue(!product, true);
   useRecordRecentView(product?.id);
 
   return (
@@ -27,9 +26,8 @@ const ProductDetailScreen = ({ navigation, route }) => {
         // The title changes while scrolling, and a second line would shift the content.
         titleLineCount={1}
         actions={
-          product &&
-          !isFirstRender && (
-            <>
+          product && (
+            <SecondPass>
               <IconButton
                 icon={Scale}
                 label={t('compare_title')}
@@ -37,7 +35,7 @@ const ProductDetailScreen = ({ navigation, route }) => {
                 testID='CompareButton'
               />
               <FavouriteButton product={product} />
-            </>
+            </SecondPass>
           )
         }
       />
@@ -48,7 +46,6 @@ const ProductDetailScreen = ({ navigation, route }) => {
             product={loadedProduct}
             cropId={cropId}
             pestId={pestId}
-            isFirstRender={isFirstRender}
             onNameHiddenChange={setIsNameHidden}
           />
         )}

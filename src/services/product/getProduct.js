@@ -42,8 +42,6 @@ import { formatGroup } from '../../domain/resistance.js';
  * @property {Ingredient[]} ingredients
  * @property {import('../../domain/resistance.js').ResistanceGroup[]} groups - Without repeats.
  * @property {Use[]} uses - By crop name, then in the label's order.
- * @property {object[]} residueLimits - Rows of `residueLimits` with `cropName` and
- *   `cropNameEn`, by crop name.
  */
 
 const FLAG_COLUMNS = [
@@ -86,13 +84,6 @@ const USES_SQL = `SELECT uses.*, crops.name AS cropName, crops.nameEn AS cropNam
   WHERE uses.recordId = ?
   ORDER BY crops.sortKey, uses.position`;
 
-const RESIDUE_LIMITS_SQL = `SELECT residueLimits.*, crops.name AS cropName,
-    crops.nameEn AS cropNameEn
-  FROM residueLimits
-  JOIN crops ON crops.id = residueLimits.cropId
-  WHERE ingredientId IN (SELECT ingredientId FROM recordIngredients WHERE recordId = ?)
-  ORDER BY crops.sortKey, ingredientId, authority, commodity`;
-
 const attachGroups = (ingredient, groupRows) => ({
   ...ingredient,
   groups: groupRows
@@ -114,12 +105,11 @@ export const getProduct = async (catalog, productId) => {
   const record = await catalog.queryOne(RECORD_SQL, [productId]);
   if (!record) return null;
 
-  const [typeRows, scopeRows, ingredientRows, groupRows, useRows, residueLimits] =
-    await Promise.all(
-      [TYPES_SQL, SCOPES_SQL, INGREDIENTS_SQL, GROUPS_SQL, USES_SQL, RESIDUE_LIMITS_SQL].map(
-        (sql) => catalog.query(sql, [record.recordId]),
-      ),
-    );
+  const [typeRows, scopeRows, ingredientRows, groupRows, useRows] = await Promise.all(
+    [TYPES_SQL, SCOPES_SQL, INGREDIENTS_SQL, GROUPS_SQL, USES_SQL].map((sql) =>
+      catalog.query(sql, [record.recordId]),
+    ),
+  );
   const ingredients = ingredientRows.map((ingredient) => attachGroups(ingredient, groupRows));
 
   return {
@@ -134,6 +124,5 @@ export const getProduct = async (catalog, productId) => {
       formatGroup,
     ),
     uses: useRows.map(toUse),
-    residueLimits,
   };
 };

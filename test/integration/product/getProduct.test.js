@@ -1,5 +1,6 @@
 import { groupByCrop, groupByDose } from '../../../src/domain/product/uses.js';
 import { getProduct } from '../../../src/services/product/getProduct.js';
+import { listResidueLimits } from '../../../src/services/product/listResidueLimits.js';
 import { searchCropIds } from '../../../src/services/product/searchCropIds.js';
 import { findProductId } from '../../support/realProducts.js';
 import { createTestContext } from '../../support/testContext.js';
@@ -46,7 +47,8 @@ test('a group shared by two ingredients is listed once', async () => {
 });
 
 test('a mixture has the residue limits of each ingredient', async () => {
-  const { residueLimits } = await loadProduct('Consist Max');
+  const { id } = await loadProduct('Consist Max');
+  const residueLimits = await listResidueLimits(catalog, id);
   expect(new Set(residueLimits.map(({ ingredientId }) => ingredientId))).toEqual(
     new Set(['tebuconazol', 'trifloxistrobina']),
   );

@@ -11,10 +11,9 @@ import { buildGroups, buildLimit, buildProduct, buildUse } from './factory.js';
 const CROP_IDS = ['ajo', 'chile', 'maiz', 'papa'];
 
 const buildWithCrops = (cropIds) =>
-  buildProduct({
-    uses: cropIds.map((cropId) => buildUse({ cropId })),
-    residueLimits: cropIds.map((cropId) => buildLimit({ cropId })),
-  });
+  buildProduct({ uses: cropIds.map((cropId) => buildUse({ cropId })) });
+
+const buildLimits = (cropIds) => cropIds.map((cropId) => buildLimit({ cropId }));
 
 const listIds = (crops) => crops.map(({ id }) => id);
 
@@ -74,6 +73,6 @@ describe('findCommonUse', () => {
 });
 
 test('residue limits on both sides come before those on one side', () => {
-  const crops = alignResidueLimits([['ajo', 'papa'], ['papa']].map(buildWithCrops));
+  const crops = alignResidueLimits([['ajo', 'papa'], ['papa']].map(buildLimits));
   expect(listIds(crops)).toEqual(['papa', 'ajo']);
 });

@@ -54,6 +54,5 @@ export const buildProduct = (fields) => ({
   ingredients: [],
   groups: [],
   uses: [],
-  residueLimits: [],
   ...fields,
 });

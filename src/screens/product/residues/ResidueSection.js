@@ -1,11 +1,13 @@
 import Search from 'lucide-react-native/icons/search';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText.js';
 import Button from '../../../components/Button.js';
+import QueryBoundary from '../../../components/QueryBoundary.js';
 import ResidueLimits from '../../../components/ResidueLimits.js';
 import { formatResidueNote } from '../../../domain/product/residues.js';
 import { groupByCrop } from '../../../domain/product/uses.js';
+import { useResidueLimits } from '../../../hooks/product/useResidueLimits.js';
 import { useStyles } from '../../../hooks/useTheme.js';
 import { useTranslation } from '../../../hooks/useTranslation.js';
 import CropListSheet from '../CropListSheet.js';
@@ -21,16 +23,28 @@ const selectPreviewCrops = (limitCrops, crop) =>
 
 /** The residue limits for the displayed `crop`, and a searchable sheet with those of all crops. */
 const ResidueSection = ({ product, crop }) => {
+  const { t } = useTranslation();
+  const limitsQuery = useResidueLimits(product.id);
+  return (
+    <Section title={t('product_residues')} testID='ResidueSection'>
+      <QueryBoundary query={limitsQuery}>
+        {(limits) => <LimitsPreview product={product} crop={crop} limits={limits} />}
+      </QueryBoundary>
+    </Section>
+  );
+};
+
+const LimitsPreview = ({ product, crop, limits }) => {
   const styles = useStyles(createStyles);
   const translator = useTranslation();
   const { t } = translator;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const limitCrops = useMemo(() => groupByCrop(product.residueLimits), [product]);
+  const limitCrops = useMemo(() => groupByCrop(limits), [limits]);
   const previewCrops = selectPreviewCrops(limitCrops, crop);
-  const note = formatResidueNote(translator, product.residueLimits);
+  const note = formatResidueNote(translator, limits);
 
   return (
-    <Section title={t('product_residues')} testID='ResidueSection'>
+    <>
       {limitCrops.length === 0 ? (
         <AppText variant='paragraph'>{t('not_available')}</AppText>
       ) : (
@@ -64,7 +78,7 @@ const ResidueSection = ({ product, crop }) => {
           testID='ResidueSheet'
         />
       )}
-    </Section>
+    </>
   );
 };
 
@@ -86,4 +100,4 @@ const createStyles = (theme) => ({
   },
 });
 
-export default ResidueSection;
+export default memo(ResidueSection);

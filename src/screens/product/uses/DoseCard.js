@@ -1,6 +1,8 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText.js';
 import Card from '../../../components/Card.js';
+import SecondPass from '../../../components/SecondPass.js';
 import { formatSheetDate, joinParts } from '../../../domain/product/formatProduct.js';
 import { useTranslation } from '../../../hooks/useTranslation.js';
 import DoseActions from './DoseActions.js';
@@ -26,7 +28,9 @@ const DoseCard = ({ product, uses, pestId }) => {
       <Direction label={t('product_timing')} value={use.timing ?? t('see_label')} />
       <Direction label={t('product_method')} value={use.method ?? t('see_label')} />
       <IntervalTiles product={product} use={use} />
-      <DoseActions product={product} uses={uses} pestId={pestId} />
+      <SecondPass>
+        <DoseActions product={product} uses={uses} pestId={pestId} />
+      </SecondPass>
     </Card>
   );
 };
@@ -40,4 +44,4 @@ const Direction = ({ label, value }) => (
   </AppText>
 );
 
-export default DoseCard;
+export default memo(DoseCard);

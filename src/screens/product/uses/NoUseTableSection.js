@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import AppText from '../../../components/AppText.js';
 import Card from '../../../components/Card.js';
 import DetailField from '../../../components/DetailField.js';
+import SecondPass from '../../../components/SecondPass.js';
 import { formatInterval } from '../../../domain/product/formatInterval.js';
 import { useTranslation } from '../../../hooks/useTranslation.js';
 import ReportButton from '../ReportButton.js';
@@ -34,21 +35,23 @@ const NoUseTableSection = ({ product, crops, cropId }) => {
           testID='ReportMissingButton'
         />
       </Card>
-      <SameRegistrationLinks productId={product.id} />
-      {crops.length > 0 && (
-        <DetailField
-          label={t('product_registry_crops')}
-          value={crops.map(({ name }) => name).join(', ')}
-          note={t('product_registry_crops_note')}
-          testID='RegistryCrops'
-        />
-      )}
-      {product.reentryHours !== null && (
-        <DetailField
-          label={t('interval_reentry')}
-          value={formatInterval(t, product.reentryHours, 'hours')}
-        />
-      )}
+      <SecondPass>
+        <SameRegistrationLinks productId={product.id} />
+        {crops.length > 0 && (
+          <DetailField
+            label={t('product_registry_crops')}
+            value={crops.map(({ name }) => name).join(', ')}
+            note={t('product_registry_crops_note')}
+            testID='RegistryCrops'
+          />
+        )}
+        {product.reentryHours !== null && (
+          <DetailField
+            label={t('interval_reentry')}
+            value={formatInterval(t, product.reentryHours, 'hours')}
+          />
+        )}
+      </SecondPass>
     </Section>
   );
 };
