@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { TextInput, useWindowDimensions, View } from 'react-native';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
@@ -35,17 +36,19 @@ const SearchField = ({ value, onChangeText, placeholder, ...inputProps }) => {
         style={styles.input}
         {...inputProps}
       />
-      {value !== '' && (
-        <IconButton
-          icon={X}
-          color='muted'
-          label={t('clear_search')}
-          onPress={() => onChangeText('')}
-        />
-      )}
+      {value !== '' && <MemoizedClearButton onChangeText={onChangeText} />}
     </View>
   );
 };
+
+const ClearButton = ({ onChangeText }) => {
+  const { t } = useTranslation();
+  return (
+    <IconButton icon={X} color='muted' label={t('clear_search')} onPress={() => onChangeText('')} />
+  );
+};
+
+const MemoizedClearButton = memo(ClearButton);
 
 const createStyles = (theme) => ({
   box: {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles } from '../hooks/useTheme.js';
@@ -9,17 +10,26 @@ const TabHeader = ({ title, leading, actions, children }) => {
   const styles = useStyles(createStyles);
   return (
     <View style={[styles.header, { paddingTop: insets.top }]}>
-      <View style={styles.titleRow}>
-        {leading}
-        <AppText variant='title' font='bold' role='heading' style={styles.title}>
-          {title}
-        </AppText>
-        <View style={styles.actions}>{actions}</View>
-      </View>
+      <MemoizedTitleRow title={title} leading={leading} actions={actions} />
       {children && <View style={styles.controls}>{children}</View>}
     </View>
   );
 };
+
+const TitleRow = ({ title, leading, actions }) => {
+  const styles = useStyles(createStyles);
+  return (
+    <View style={styles.titleRow}>
+      {leading}
+      <AppText variant='title' font='bold' role='heading' style={styles.title}>
+        {title}
+      </AppText>
+      <View style={styles.actions}>{actions}</View>
+    </View>
+  );
+};
+
+const MemoizedTitleRow = memo(TitleRow);
 
 const createStyles = (theme) => ({
   header: { backgroundColor: theme.colors.header },

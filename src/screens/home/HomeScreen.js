@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import Menu from 'lucide-react-native/icons/menu';
 import BrandMark from '../../components/BrandMark.js';
 import FilterButton from '../../components/FilterButton.js';
@@ -11,15 +10,13 @@ import { useSearchText } from '../../hooks/search/useSearchText.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import HomeBody from './HomeBody.js';
 
-const BRAND_MARK = <BrandMark size={32} />;
-
 /** The global search. Its results replace the home content as the user types. */
 const HomeScreen = () => {
   const { t } = useTranslation();
   const [text, setText] = useSearchText();
   return (
     <Screen testID='HomeScreen'>
-      <TabHeader title={t('search_app_name')} leading={BRAND_MARK} actions={<MemoizedMenuButton />}>
+      <TabHeader title={t('search_app_name')} leading={BRAND_MARK} actions={MENU_BUTTON}>
         <SearchField
           value={text}
           onChangeText={setText}
@@ -46,6 +43,8 @@ const MenuButton = () => {
   );
 };
 
-const MemoizedMenuButton = memo(MenuButton);
+/** Constant elements, so that a keystroke does not re-render the title row. */
+const BRAND_MARK = <BrandMark size={32} />;
+const MENU_BUTTON = <MenuButton />;
 
 export default HomeScreen;

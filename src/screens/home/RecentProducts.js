@@ -2,18 +2,16 @@ import { View } from 'react-native';
 import Search from 'lucide-react-native/icons/search';
 import AppText from '../../components/AppText.js';
 import Chip from '../../components/Chip.js';
-import ProductRow from '../../components/ProductRow.js';
 import SectionStrip from '../../components/SectionStrip.js';
 import { EXAMPLE_QUERIES } from '../../domain/search/searchQuery.js';
 import { useRecentProducts } from '../../hooks/recents/useRecentProducts.js';
-import { useCatalogNavigation } from '../../hooks/search/useCatalogNavigation.js';
 import { useStyles } from '../../hooks/useTheme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
+import ResultItem from './ResultItem.js';
 
 /** The recently viewed products or, when there are none to show, example queries. */
 const RecentProducts = ({ onSearch }) => {
   const { t } = useTranslation();
-  const { openProduct } = useCatalogNavigation();
   const { data: products = [], isPending } = useRecentProducts();
   if (isPending) return null;
   if (products.length === 0) return <ExampleQueries onSearch={onSearch} />;
@@ -21,7 +19,7 @@ const RecentProducts = ({ onSearch }) => {
     <View testID='RecentProducts'>
       <SectionStrip title={t('search_recents')} />
       {products.map((product) => (
-        <ProductRow key={product.id} product={product} onPress={openProduct} />
+        <ResultItem key={product.id} type='product' value={product} />
       ))}
     </View>
   );

@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import isEqual from 'lodash-es/isEqual.js';
 import Button from '../../components/Button.js';
 import EntityRow from '../../components/EntityRow.js';
 import Notice from '../../components/Notice.js';
@@ -9,7 +10,7 @@ import { useCatalogNavigation } from '../../hooks/search/useCatalogNavigation.js
 import { useStyles } from '../../hooks/useTheme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 
-/** One element of `toResultItems`. */
+/** One element of `toResultItems`. Each query returns new objects, so props compare by value. */
 const ResultItem = ({ type, kind, value }) => {
   const styles = useStyles(createStyles);
   const { t } = useTranslation();
@@ -48,4 +49,4 @@ const createStyles = (theme) => ({
   notice: { marginHorizontal: theme.gutter, marginVertical: 12 },
 });
 
-export default memo(ResultItem);
+export default memo(ResultItem, isEqual);
