@@ -5,6 +5,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import ConfirmProvider from './src/components/ConfirmProvider.js';
 import ErrorBoundary from './src/components/ErrorBoundary.js';
 import RecoveryScreen from './src/components/RecoveryScreen.js';
+import StartupScreen from './src/components/StartupScreen.js';
 import ToastHost, { showSaveErrorToast } from './src/components/ToastHost.js';
 import { createQueryClient } from './src/hooks/queries.js';
 import { AppContext } from './src/hooks/useAppContext.js';
@@ -42,6 +43,7 @@ const AppContent = ({ services }) => {
   return (
     <TranslationContext value={translation}>
       {hasFailed && <RecoveryScreen messageKey='recovery_startup_message' onRetry={retry} />}
+      {!context && !hasFailed && <StartupScreen />}
       {context && (
         <AppContext value={context}>
           <ErrorBoundary>
