@@ -72,6 +72,7 @@ const createStyles = (theme) => ({
     minWidth: 0,
     minHeight: 50,
     paddingHorizontal: 12,
+    paddingVertical: 10,
     color: theme.colors.text,
     outlineStyle: 'solid',
     outlineWidth: 0,

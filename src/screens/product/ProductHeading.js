@@ -13,10 +13,14 @@ import { useTranslation } from '../../hooks/useTranslation.js';
 /** A longer trade name is set smaller, so that the band stays in the first viewport. */
 const MAX_DISPLAY_NAME_LENGTH = 36;
 
+/** A longer composition, such as a fertilizer's, is cut here and listed in its own section. */
+const MAX_WHOLE_INGREDIENT_COUNT = 3;
+
 /** What identifies a container: type, name, ingredient, company and number, then its hazards. */
 const ProductHeading = ({ product }) => {
   const styles = useStyles(createStyles);
   const translator = useTranslation();
+  const isCompositionLong = product.ingredients.length > MAX_WHOLE_INGREDIENT_COUNT;
   const notices = listNotices(translator, product);
 
   return (
@@ -38,7 +42,7 @@ const ProductHeading = ({ product }) => {
           {product.tradeName}
         </AppText>
         {product.ingredients.length > 0 && (
-          <AppText variant='row' numberOfLines={2}>
+          <AppText variant='row' numberOfLines={isCompositionLong ? 2 : undefined}>
             {formatComposition(translator, product)}
           </AppText>
         )}
