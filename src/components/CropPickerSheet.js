@@ -1,43 +1,56 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
+import { getLocalizedName } from '../domain/search/entityLabels.js';
+import { toSearchKey } from '../domain/text.js';
 import { useEntries } from '../hooks/browse/useEntries.js';
 import { useTranslation } from '../hooks/useTranslation.js';
 import EntityRow from './EntityRow.js';
-import PickerSheet from './PickerSheet.js';
+import PickerList from './PickerList.js';
+import Sheet from './Sheet.js';
 
 /**
  * A sheet that lists and searches the catalog's crops. A choice calls `onSelect({id, name, nameEn})`,
- * or `onSelectText(typedName)` when that is given, and then `onClose()`.
+ * or `onSelectText(typedName)` for a name that the catalog lacks, and then `onClose()`.
  */
-const CropPickerSheet = ({ isOpen, ...pickerProps }) =>
-  isOpen ? <OpenCropPicker {...pickerProps} /> : null;
+const CropPickerSheet = ({ isOpen, title, onClose, ...listProps }) => (
+  <Sheet isOpen={isOpen} title={title} onClose={onClose} testID='CropPickerSheet'>
+    <CropList onClose={onClose} {...listProps} />
+  </Sheet>
+);
 
-const OpenCropPicker = ({ onSelect, ...sheetProps }) => {
-  const { t } = useTranslation();
+const CropList = ({ onSelect, onSelectText, onClose }) => {
+  const { t, language } = useTranslation();
   const [query, setQuery] = useState('');
   const cropsQuery = useEntries('crop', query);
+  const queryKey = toSearchKey(query);
+  const isCatalogName = cropsQuery.data?.some(
+    (crop) => toSearchKey(getLocalizedName(crop, language)) === queryKey,
+  );
 
-  const handlePress = (crop) => {
-    onSelect(crop);
-    sheetProps.onClose();
-  };
+  const renderCrop = useCallback(
+    ({ item: crop }) => (
+      <EntityRow
+        entity={crop}
+        trailingText={null}
+        trailing={null}
+        onPress={() => {
+          onSelect(crop);
+          onClose();
+        }}
+        testID='CropRow'
+      />
+    ),
+    [onSelect, onClose],
+  );
 
   return (
-    <PickerSheet
+    <PickerList
       query={query}
       onQueryChange={setQuery}
       placeholder={t('search_in_crop')}
       itemsQuery={cropsQuery}
-      renderItem={({ item: crop }) => (
-        <EntityRow
-          entity={crop}
-          trailingText={null}
-          trailing={null}
-          onPress={handlePress}
-          testID='CropRow'
-        />
-      )}
-      testID='CropPickerSheet'
-      {...sheetProps}
+      renderItem={renderCrop}
+      onSelectText={isCatalogName ? undefined : onSelectText}
+      onClose={onClose}
     />
   );
 };

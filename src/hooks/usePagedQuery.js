@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useInfiniteQuery } from '@tanstack/react-query';
 
 const PAGE_SIZE = 40;
@@ -18,8 +19,9 @@ export const usePagedQuery = (queryKey, fetchPage, options) => {
     select: flattenPages,
     ...options,
   });
-  const loadNextPage = () => {
-    if (query.hasNextPage) query.fetchNextPage({ cancelRefetch: false });
-  };
+  const { hasNextPage, fetchNextPage } = query;
+  const loadNextPage = useCallback(() => {
+    if (hasNextPage) fetchNextPage({ cancelRefetch: false });
+  }, [hasNextPage, fetchNextPage]);
   return { query, loadNextPage };
 };

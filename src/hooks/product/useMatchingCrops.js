@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { keepPreviousData } from '@tanstack/react-query';
 import keyBy from 'lodash-es/keyBy.js';
 import { searchCropIds } from '../../services/product/searchCropIds.js';
@@ -11,7 +12,9 @@ export const useMatchingCrops = (crops, text) => {
     (catalog) => searchCropIds(catalog, text),
     { enabled: isSearching, placeholderData: keepPreviousData },
   );
-  if (!isSearching || !cropIds) return crops;
-  const cropsById = keyBy(crops, 'id');
-  return cropIds.map((cropId) => cropsById[cropId]).filter(Boolean);
+  return useMemo(() => {
+    if (!isSearching || !cropIds) return crops;
+    const cropsById = keyBy(crops, 'id');
+    return cropIds.map((cropId) => cropsById[cropId]).filter(Boolean);
+  }, [crops, cropIds, isSearching]);
 };

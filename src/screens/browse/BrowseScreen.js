@@ -12,7 +12,7 @@ const SEGMENT_KINDS = ['crop', 'pest', 'ingredient', 'company', 'type'];
 
 /** The catalog's crops, pests, ingredients, companies and types, as alphabetical lists. */
 const BrowseScreen = () => {
-  const { t, language } = useTranslation();
+  const { t } = useTranslation();
   const [kind, setKind] = useState(SEGMENT_KINDS[0]);
   const [text, setText] = useSearchText();
 
@@ -37,7 +37,7 @@ const BrowseScreen = () => {
         value={kind}
         onChange={handleKindChange}
       />
-      <EntryList key={`${kind}:${language}`} kind={kind} text={text} />
+      <EntryList kind={kind} text={text} />
     </Screen>
   );
 };

@@ -1,4 +1,4 @@
-import { memo, useRef } from 'react';
+import { memo, useCallback, useDeferredValue, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import EmptyState from '../../components/EmptyState.js';
 import EntityRow from '../../components/EntityRow.js';
@@ -18,6 +18,12 @@ const MIN_INDEXED_ENTRY_COUNT = 10;
 const isHeading = (item) => typeof item === 'string';
 const getItemType = (item) => (isHeading(item) ? 'heading' : 'entry');
 
+const buildListItems = (entries, language) => {
+  const isRanked = entries.some((entry) => entry.matchRank !== undefined);
+  if (isRanked || entries.length < MIN_INDEXED_ENTRY_COUNT) return { items: entries };
+  return insertLetterHeadings(entries, (entry) => getLocalizedName(entry, language));
+};
+
 /** The catalog entries of `kind`: by letter with an index rail, or by rank when they match `text`. */
 const EntryList = ({ kind, text }) => (
   <QueryBoundary query={useEntries(kind, text)}>
@@ -29,18 +35,19 @@ const Entries = ({ entries }) => {
   const { t, language } = useTranslation();
   const { openEntity } = useCatalogNavigation();
   const listRef = useRef(null);
-  const isRanked = entries.some((entry) => entry.matchRank !== undefined);
-  const { items, sections } =
-    !isRanked && entries.length >= MIN_INDEXED_ENTRY_COUNT
-      ? insertLetterHeadings(entries, (entry) => getLocalizedName(entry, language))
-      : { items: entries, sections: [] };
+  const { items, sections } = useMemo(() => buildListItems(entries, language), [entries, language]);
+  // Removing the rail widens every row, which can wait for the second pass.
+  const railSections = useDeferredValue(sections) ?? sections;
 
-  const renderItem = ({ item }) =>
-    isHeading(item) ? (
-      <SectionStrip title={item} trailingText={t('search_count_column')} testID='LetterHeading' />
-    ) : (
-      <EntityRow entity={item} onPress={openEntity} trailing={null} />
-    );
+  const renderItem = useCallback(
+    ({ item }) =>
+      isHeading(item) ? (
+        <SectionStrip title={item} trailingText={t('search_count_column')} testID='LetterHeading' />
+      ) : (
+        <EntityRow entity={item} onPress={openEntity} trailing={null} />
+      ),
+    [t, openEntity],
+  );
 
   return (
     <View style={styles.row}>
@@ -51,16 +58,16 @@ const Entries = ({ entries }) => {
           resetKey={entries}
           getItemType={getItemType}
           renderItem={renderItem}
-          stickyHeaderIndices={sections.map((section) => section.index)}
+          stickyHeaderIndices={sections?.map((section) => section.index)}
           ListEmptyComponent={
             <EmptyState title={t('no_matches')} message={t('search_no_matches_hint')} />
           }
           testID='EntryList'
         />
       </View>
-      {sections.length > 0 && (
+      {railSections && (
         <IndexRail
-          sections={sections}
+          sections={railSections}
           onSelect={({ index }) => listRef.current.scrollToIndex({ index, animated: false })}
         />
       )}

@@ -1,7 +1,8 @@
-import { useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import clamp from 'lodash-es/clamp.js';
 import AppText from '../../components/AppText.js';
+import SecondPass from '../../components/SecondPass.js';
 import { useStyles } from '../../hooks/useTheme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 
@@ -17,16 +18,17 @@ const IndexRail = ({ sections, onSelect }) => {
   const styles = useStyles(createStyles);
   const { t } = useTranslation();
   const [height, setHeight] = useState(Infinity);
-  const [selectedIndex, setSelectedIndex] = useState(0);
+  const [requestedIndex, setRequestedIndex] = useState(0);
   const [isDragging, setIsDragging] = useState(false);
   const railPageY = useRef(0);
   const lastIndex = sections.length - 1;
   const letterHeight = height / sections.length;
   const letterStep = Math.max(1, Math.ceil(MIN_LETTER_HEIGHT / letterHeight));
-  const selectedLetter = sections[Math.min(selectedIndex, lastIndex)].letter;
+  const selectedIndex = Math.min(requestedIndex, lastIndex);
+  const selectedLetter = sections[selectedIndex].letter;
 
   const selectIndex = (index) => {
-    setSelectedIndex(index);
+    setRequestedIndex(index);
     onSelect(sections[index]);
   };
 
@@ -70,13 +72,9 @@ const IndexRail = ({ sections, onSelect }) => {
         style={[styles.rail, { maxHeight: sections.length * MAX_LETTER_HEIGHT }]}
         testID='IndexRail'
       >
-        {sections.map(({ letter }, index) => (
-          <View key={letter} style={styles.letterCell}>
-            <AppText variant='caption' font='bold' allowFontScaling={false} style={styles.letter}>
-              {index % letterStep === 0 ? letter : '·'}
-            </AppText>
-          </View>
-        ))}
+        <SecondPass>
+          <MemoizedLetters sections={sections} letterStep={letterStep} />
+        </SecondPass>
       </View>
       {isDragging && (
         <View aria-hidden style={styles.preview}>
@@ -88,6 +86,19 @@ const IndexRail = ({ sections, onSelect }) => {
     </View>
   );
 };
+
+const Letters = ({ sections, letterStep }) => {
+  const styles = useStyles(createStyles);
+  return sections.map(({ letter }, index) => (
+    <View key={letter} style={styles.letterCell}>
+      <AppText variant='caption' font='bold' allowFontScaling={false} style={styles.letter}>
+        {index % letterStep === 0 ? letter : '·'}
+      </AppText>
+    </View>
+  ));
+};
+
+const MemoizedLetters = memo(Letters);
 
 const createStyles = (theme) => ({
   column: { justifyContent: 'center', paddingVertical: 6, backgroundColor: theme.colors.card },

@@ -1,22 +1,27 @@
 import { useState } from 'react';
-import ListSheet from '../../components/ListSheet.js';
+import Sheet from '../../components/Sheet.js';
+import SheetList from '../../components/SheetList.js';
 import { useMatchingCrops } from '../../hooks/product/useMatchingCrops.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 
 /** A searchable sheet over a product's own `crops`. Mounted while open. */
-const CropListSheet = ({ crops, ...sheetProps }) => {
+const CropListSheet = ({ title, onClose, testID, ...listProps }) => (
+  <Sheet isOpen title={title} onClose={onClose} testID={testID}>
+    <CropList {...listProps} />
+  </Sheet>
+);
+
+const CropList = ({ crops, ...listProps }) => {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const matchingCrops = useMatchingCrops(crops, query);
   return (
-    <ListSheet
-      isOpen
+    <SheetList
       query={query}
       onQueryChange={setQuery}
       placeholder={t('product_crop_search')}
       data={matchingCrops}
-      keyExtractor={({ id }) => id}
-      {...sheetProps}
+      {...listProps}
     />
   );
 };

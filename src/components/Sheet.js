@@ -1,42 +1,23 @@
-import { useRef } from 'react';
 import { View } from 'react-native';
 import BottomSheet from '@gorhom/bottom-sheet';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles } from '../hooks/useTheme.js';
-import { useTranslation } from '../hooks/useTranslation.js';
-import EmptyState from './EmptyState.js';
 import ModalOverlay from './ModalOverlay.js';
 import PanelHeader from './PanelHeader.js';
-import ResultList from './ResultList.js';
-import SearchField from './SearchField.js';
 
 const SNAP_POINTS = ['100%'];
 
 /**
- * A tall bottom sheet with a list, a search box when `onQueryChange` is given, and a pinned
- * `footer`. Other props go to the FlashList.
+ * A tall bottom sheet. `children` are mounted only while it is open, and hold the search state, so
+ * that a keystroke does not re-render the sheet. `onOpened` is called when it has slid in.
  */
-const ListSheet = ({
-  isOpen,
-  title,
-  query,
-  onQueryChange,
-  placeholder,
-  autoFocus = false,
-  footer,
-  onClose,
-  testID = 'ListSheet',
-  ...listProps
-}) => {
+const Sheet = ({ isOpen, title, onOpened, onClose, children, testID }) => {
   const insets = useSafeAreaInsets();
   const styles = useStyles(createStyles);
-  const { t } = useTranslation();
-  const inputRef = useRef(null);
 
-  // Focusing the input while the sheet is still off screen would scroll the overlay.
   const handleSnapIndexChange = (index) => {
-    if (autoFocus && index === 0) inputRef.current?.focus();
+    if (index === 0) onOpened?.();
   };
 
   if (!isOpen) return null;
@@ -59,23 +40,7 @@ const ListSheet = ({
         >
           <View style={[styles.content, { paddingBottom: insets.bottom }]} testID={testID}>
             <PanelHeader title={title} onClose={onClose} />
-            {onQueryChange && (
-              <View style={styles.searchRow}>
-                <SearchField
-                  value={query}
-                  onChangeText={onQueryChange}
-                  placeholder={placeholder ?? t('search')}
-                  ref={inputRef}
-                  testID='SheetSearchInput'
-                />
-              </View>
-            )}
-            <ResultList
-              resetKey={query}
-              ListEmptyComponent={listProps.data && <EmptyState message={t('no_matches')} />}
-              {...listProps}
-            />
-            {footer && <View style={styles.footer}>{footer}</View>}
+            {children}
           </View>
         </BottomSheet>
       </GestureHandlerRootView>
@@ -104,8 +69,6 @@ const createStyles = (theme) => ({
   },
   handleBar: { width: 40, height: 4, borderRadius: 2, backgroundColor: theme.colors.outline },
   content: { flex: 1, backgroundColor: theme.colors.background },
-  searchRow: { flexDirection: 'row', paddingHorizontal: theme.gutter, paddingBottom: 8 },
-  footer: { paddingHorizontal: theme.gutter, paddingVertical: 10 },
 });
 
-export default ListSheet;
+export default Sheet;

@@ -2,30 +2,26 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useTranslation } from '../hooks/useTranslation.js';
 import Button from './Button.js';
 import EmptyState from './EmptyState.js';
-import ListSheet from './ListSheet.js';
 import QueryBoundary from './QueryBoundary.js';
-
-const getItemId = (item) => item.id;
+import SheetList from './SheetList.js';
 
 /**
- * An open `ListSheet` over the rows of the React Query result `itemsQuery`. With `onSelectText`,
+ * A `SheetList` over the rows of the React Query result `itemsQuery`. With `onSelectText`,
  * its footer offers the typed `query` itself.
  */
-const PickerSheet = ({ itemsQuery, query, emptyMessage, onSelectText, ...sheetProps }) => {
+const PickerList = ({ itemsQuery, query, emptyMessage, onSelectText, onClose, ...listProps }) => {
   const { t } = useTranslation();
   const typedText = query.trim();
 
   const handleSelectText = () => {
     onSelectText(typedText);
-    sheetProps.onClose();
+    onClose();
   };
 
   return (
-    <ListSheet
-      isOpen
+    <SheetList
       query={query}
       data={itemsQuery.data}
-      keyExtractor={getItemId}
       ListEmptyComponent={
         <QueryBoundary query={itemsQuery}>
           {() => <EmptyState message={emptyMessage ?? t('no_matches')} />}
@@ -43,9 +39,9 @@ const PickerSheet = ({ itemsQuery, query, emptyMessage, onSelectText, ...sheetPr
           />
         )
       }
-      {...sheetProps}
+      {...listProps}
     />
   );
 };
 
-export default PickerSheet;
+export default PickerList;
