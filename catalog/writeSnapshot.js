@@ -13,7 +13,10 @@ import { replaceFile, replaceTextFile } from './replaceFile.js';
 export const writeCatalogDatabase = (filePath, catalog) =>
   replaceFile(filePath, async (temporaryPath) => {
     const connection = openSqliteConnection(temporaryPath);
-    const database = await initializeDatabase(connection, (target) => loadCatalog(target, catalog));
+    const database = await initializeDatabase(connection, async (target) => {
+      await loadCatalog(target, catalog);
+      await target.execute('VACUUM');
+    });
     await database.close();
   });
 

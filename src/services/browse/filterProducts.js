@@ -1,57 +1,78 @@
-import { join, raw, sqltag as sql } from 'sql-template-tag';
+import { empty, join, raw, sqltag as sql } from 'sql-template-tag';
 import { hasUseCondition } from '../../domain/search/productFilter.js';
-import { queryProductPage, runQuery } from '../search/searchSql.js';
+import {
+  buildRecordLimitSql,
+  HAS_USE_TABLE_COLUMN,
+  queryProductPage,
+  runQuery,
+} from '../search/searchSql.js';
 
-/** The value of a `recordGroups` row in a filter's `groups`. */
-export const GROUP_ID_SQL = "coalesce(rotationKey, scheme || ' ' || code)";
+const buildFacetCondition = (columnName, values) =>
+  sql`(${join(
+    values.map((value) => sql`instr(${raw(columnName)}, ${`|${value}|`})`),
+    ' OR ',
+  )})`;
+
+const FACET_CONDITIONS = {
+  groups: (values) => buildFacetCondition('groupIds', values),
+  formulationIds: (values) => buildFacetCondition('formulationIds', values),
+  toxCategories: (values) => buildFacetCondition('toxCategories', values),
+  types: (values) => buildFacetCondition('types', values),
+  scopes: (values) => buildFacetCondition('scopes', values),
+};
 
 const RECORD_CONDITIONS = {
-  types: (values) =>
-    sql`records.id IN (SELECT recordId FROM recordTypes WHERE type IN (${values}))`,
-  companyIds: (values) => sql`(companyId IN (${values}) OR holderId IN (${values}))`,
+  companyIds: (values) => sql`recordId IN (SELECT id FROM records
+    WHERE companyId IN (${join(values)}) OR holderId IN (${join(values)}))`,
   ingredientIds: (values) =>
-    sql`records.id IN (SELECT recordId FROM recordIngredients WHERE ingredientId IN (${values}))`,
-  toxCategories: (values) => sql`toxCategory IN (${values})`,
-  formulationIds: (values) => sql`formulationId IN (${values})`,
-  scopes: (values) =>
-    sql`EXISTS (SELECT 1 FROM recordScopes WHERE recordId = records.id AND scope IN (${values}))`,
-  groups: (values) => sql`EXISTS (SELECT 1 FROM recordGroups
-    WHERE recordId = records.id AND ${raw(GROUP_ID_SQL)} IN (${values}))`,
+    sql`recordId IN (SELECT recordId FROM recordIngredients WHERE ingredientId IN (${join(values)}))`,
 };
 
 const USE_CONDITIONS = {
-  cropIds: (values) => sql`uses.cropId IN (${values})`,
-  pestIds: (values) => sql`uses.pestId IN (${values})`,
+  cropIds: (values) => sql`uses.cropId IN (${join(values)})`,
+  pestIds: (values) => sql`uses.pestId IN (${join(values)})`,
 };
 
 const joinConditions = (conditionBuilders, filter) => {
   const conditions = Object.entries(conditionBuilders)
     .filter(([field]) => filter[field]?.length > 0)
-    .map(([field, buildCondition]) => buildCondition(join(filter[field])));
+    .map(([field, buildCondition]) => buildCondition(filter[field]));
   return conditions.length > 0 ? join(conditions, ' AND ') : raw('1');
 };
 
-const buildFilterCondition = (filter) => {
-  const recordCondition = joinConditions(RECORD_CONDITIONS, filter);
-  if (!hasUseCondition(filter)) return recordCondition;
-  const useCondition = joinConditions(USE_CONDITIONS, filter);
-  return sql`records.id IN (SELECT recordId FROM uses WHERE ${useCondition}) AND ${recordCondition}`;
+const hasOnlyFacetFields = (filter) =>
+  !hasUseCondition(filter) &&
+  !Object.keys(RECORD_CONDITIONS).some((field) => filter[field]?.length);
+
+/** Builds the FROM and WHERE clauses of the `recordListings` rows that match `filter`. */
+const buildListingsSql = (filter) => {
+  // The left table is read first: the facets, unless another field names the few records to test.
+  const tables = hasOnlyFacetFields(filter)
+    ? 'facets CROSS JOIN recordListings'
+    : 'recordListings CROSS JOIN facets';
+  const useCondition = hasUseCondition(filter)
+    ? sql`AND recordId IN (SELECT recordId FROM uses WHERE ${joinConditions(USE_CONDITIONS, filter)})`
+    : empty;
+  return sql`FROM ${raw(tables)} USING (facetId) WHERE ${joinConditions(FACET_CONDITIONS, filter)}
+    AND ${joinConditions(RECORD_CONDITIONS, filter)} ${useCondition}`;
 };
 
 /** Selects `columnName` of a record's first matching use, when the filter's `field` constrains it. */
 const selectMatchedUse = (columnName, field, filter) =>
   filter[field]?.length > 0
     ? sql`(SELECT uses.${raw(columnName)} FROM uses
-      WHERE recordId = records.id AND ${joinConditions(USE_CONDITIONS, filter)}
+      WHERE recordId = products.recordId AND ${joinConditions(USE_CONDITIONS, filter)}
       ORDER BY position LIMIT 1)`
     : raw('NULL');
 
 /** Returns the number of products that match a `ProductFilter`. */
 export const countFilteredProducts = async (catalog, filter) => {
+  const source = hasOnlyFacetFields(filter)
+    ? sql`facets WHERE ${joinConditions(FACET_CONDITIONS, filter)}`
+    : sql`records WHERE id IN (SELECT recordId ${buildListingsSql(filter)})`;
   const [{ productCount }] = await runQuery(
     catalog,
-    sql`SELECT coalesce(sum(productCount), 0) AS productCount FROM records
-      WHERE ${buildFilterCondition(filter)}`,
+    sql`SELECT coalesce(sum(productCount), 0) AS productCount FROM ${source}`,
   );
   return productCount;
 };
@@ -60,10 +81,10 @@ export const countFilteredProducts = async (catalog, filter) => {
 export const listFilteredProducts = (catalog, filter, page) =>
   queryProductPage(
     catalog,
-    sql`SELECT sortOrder, hasUseTable, NULL AS matchRank,
+    sql`SELECT sortOrder, ${HAS_USE_TABLE_COLUMN}, NULL AS matchRank,
       ${selectMatchedUse('cropId', 'cropIds', filter)} AS cropId,
       ${selectMatchedUse('pestId', 'pestIds', filter)} AS pestId
-    FROM records CROSS JOIN products ON products.recordId = records.id
-    WHERE ${buildFilterCondition(filter)}`,
+    FROM (SELECT recordId ${buildListingsSql(filter)} ORDER BY listOrder ${buildRecordLimitSql(page)})
+    CROSS JOIN products USING (recordId)`,
     page,
   );

@@ -8,7 +8,6 @@ import {
 import { toSearchKey } from '../../domain/text.js';
 import { listProductTypes } from '../search/productTypes.js';
 import { searchEntities } from '../search/searchEntities.js';
-import { GROUP_ID_SQL } from './filterProducts.js';
 
 const MAX_GROUP_EXAMPLES = 3;
 
@@ -31,9 +30,7 @@ const listFormulations = async (catalog, { language }) => {
 const listResistanceGroups = async (catalog, { language }) => {
   const rows = await catalog.query(
     `SELECT groupId, scheme, groupNumber, name, nameEn
-    FROM (SELECT ${GROUP_ID_SQL} AS groupId, scheme, CAST(code AS INTEGER) AS groupNumber,
-      ingredientId, count(*) AS recordCount FROM recordGroups GROUP BY groupId, ingredientId)
-    JOIN ingredients ON id = ingredientId ORDER BY recordCount DESC`,
+    FROM groupIngredients JOIN ingredients ON id = ingredientId ORDER BY recordCount DESC, ingredientId`,
   );
   const groups = sortBy(Object.values(groupBy(rows, 'groupId')), [
     ([row]) => row.scheme,

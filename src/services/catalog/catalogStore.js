@@ -2,6 +2,7 @@ import noop from 'lodash-es/noop.js';
 import { createMutex } from '../createMutex.js';
 import { initializeDatabase } from '../database/createDatabase.js';
 import { isCorruptionError } from '../database/sql.js';
+import { hasCurrentIndexes, rebuildCatalogIndexes } from './buildIndexes.js';
 import { verifyCatalogDatabase } from './catalogMeta.js';
 
 /** Settings key of the active file's name. Writing it is the atomic switch between catalogs. */
@@ -20,6 +21,17 @@ const openCatalogFile = async (fileName, openConnection, populate = noop) => {
     version = await verifyCatalogDatabase(opened);
   });
   return { fileName, version, database, pendingReads: new Set() };
+};
+
+/**
+ * Tells whether to keep a stored catalog. Outdated indexes are rebuilt only in one that is newer
+ * than the bundled catalog, which comes with its own.
+ */
+const prepareStoredCatalog = async ({ database, version }, bundledVersion) => {
+  if (await hasCurrentIndexes(database)) return version >= bundledVersion;
+  if (version <= bundledVersion) return false;
+  await rebuildCatalogIndexes(database);
+  return true;
 };
 
 const runRead = async ({ database, pendingReads }, callback) => {
@@ -72,7 +84,7 @@ export const openCatalogStore = async ({ sqlite, settings, bundledVersion }) => 
   const openInitialCatalog = async () => {
     const fileName = settings.get(ACTIVE_FILE_KEY);
     const stored = fileName && (await openCatalogFile(fileName, sqlite.openDatabase).catch(noop));
-    if (stored && stored.version >= bundledVersion) {
+    if (stored && (await prepareStoredCatalog(stored, bundledVersion).catch(noop))) {
       active = stored;
       await sqlite.deleteDatabase(getOtherFileName(fileName)).catch(noop);
       return;

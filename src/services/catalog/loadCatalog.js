@@ -1,8 +1,8 @@
 import sumBy from 'lodash-es/sumBy.js';
 import { CATALOG_SCHEMA_VERSION, CATALOG_TABLES } from '../../domain/catalog/tables.js';
-import { CATALOG_INDEX_STATEMENTS } from '../../models/catalogIndexes.js';
 import { CATALOG_TABLE_STATEMENTS } from '../../models/catalogSchema.js';
 import { insertRows } from '../database/sql.js';
+import { createCatalogIndexes } from './buildIndexes.js';
 
 const ROWS_PER_BATCH = 1000;
 
@@ -31,9 +31,7 @@ export const loadCatalog = (database, { version, publishedAt, tables }, onProgre
       await transaction.execute(statement);
     }
     await insertTables(transaction, tables, onProgress);
-    for (const statement of CATALOG_INDEX_STATEMENTS) {
-      await transaction.execute(statement);
-    }
+    await createCatalogIndexes(transaction);
     await transaction.execute('INSERT INTO catalogMeta VALUES (?, ?, ?, ?)', [
       version,
       publishedAt,

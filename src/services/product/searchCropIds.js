@@ -1,6 +1,8 @@
 import { sqltag as sql } from 'sql-template-tag';
 import { parseSearchQuery } from '../../domain/search/searchQuery.js';
-import { runQuery, selectTermMatches } from '../search/searchSql.js';
+import { selectTermMatches } from '../search/searchEntities.js';
+import { runQuery } from '../search/searchSql.js';
+import { buildSubstringSql, findBlockLists } from '../search/substringIndex.js';
 
 /**
  * Returns the ids of the crops whose name or synonym matches `text`, best first. Unlike the global
@@ -9,9 +11,15 @@ import { runQuery, selectTermMatches } from '../search/searchSql.js';
 export const searchCropIds = async (catalog, text) => {
   const query = parseSearchQuery(text);
   if (query.key === '') return [];
+  const blockLists = await findBlockLists(catalog, [query.key]);
+  const matches = selectTermMatches(
+    'crop',
+    query,
+    buildSubstringSql(blockLists, 'crop', query.key),
+  );
   const rows = await runQuery(
     catalog,
-    sql`SELECT entityId FROM (${selectTermMatches('crop', query)}) ORDER BY matchRank, entityId`,
+    sql`SELECT entityId FROM (${matches}) ORDER BY matchRank, entityId`,
   );
   return rows.map(({ entityId }) => entityId);
 };

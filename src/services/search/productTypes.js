@@ -6,7 +6,6 @@ import { runQuery } from './searchSql.js';
 export const listProductTypes = (catalog, types = PRODUCT_TYPES) =>
   runQuery(
     catalog,
-    sql`SELECT 'type' AS kind, type AS id, sum(productCount) AS productCount
-    FROM recordTypes CROSS JOIN records ON records.id = recordId
-    WHERE type IN (${join(types)}) GROUP BY type`,
+    sql`SELECT 'type' AS kind, type AS id, productCount FROM typeCounts
+    WHERE type IN (${join(types)}) ORDER BY type`,
   );

@@ -1,6 +1,6 @@
 import groupBy from 'lodash-es/groupBy.js';
 import sortBy from 'lodash-es/sortBy.js';
-import { join, sqltag as sql } from 'sql-template-tag';
+import { sqltag as sql } from 'sql-template-tag';
 import {
   MATCH_RANKS,
   MIN_QUERY_LENGTH,
@@ -8,9 +8,20 @@ import {
   parseSearchQuery,
 } from '../../domain/search/searchQuery.js';
 import { listProductTypes } from './productTypes.js';
-import { ENTITY_KINDS, selectEntityMatches, selectProhibitions } from './searchEntities.js';
-import { searchProducts } from './searchProducts.js';
-import { buildPageSql, runQuery } from './searchSql.js';
+import {
+  buildEntityPrefixSearch,
+  buildTermPrefixSql,
+  ENTITY_KINDS,
+  selectEntityMatches,
+  selectProhibitions,
+} from './searchEntities.js';
+import { planSearch } from './searchPlan.js';
+import { buildProductPrefixSearch, findProducts } from './searchProducts.js';
+import { buildPageSql, runUnion } from './searchSql.js';
+import { buildSubstringSql, canContainKey } from './substringIndex.js';
+
+/** Up to this key length, so many terms contain the key that prefix matches are tried first. */
+const MAX_SHORT_KEY_LENGTH = 3;
 
 /** The number of rows shown of each group. */
 const GROUP_SIZES = { type: 6, crop: 3, pest: 3, ingredient: 3, company: 3, product: 6 };
@@ -21,14 +32,25 @@ const TRAILING_KINDS = ['company', 'product'];
 /** One row more than is shown tells whether the group has further matches. */
 const getGroupPage = (kind) => ({ limit: GROUP_SIZES[kind] + 1 });
 
+const listPrefixSearches = (query) => [
+  buildProductPrefixSearch(query, getGroupPage('product')),
+  ...(query.key.length <= MAX_SHORT_KEY_LENGTH ? ENTITY_KINDS : []).map((kind) =>
+    buildEntityPrefixSearch(kind, query, getGroupPage(kind)),
+  ),
+];
+
 /** Finds the entities and the prohibitions in one statement. */
-const findEntities = (catalog, query) => {
-  const groupSelects = ENTITY_KINDS.map(
-    (kind) =>
-      sql`SELECT * FROM (${selectEntityMatches(kind, query)} ${buildPageSql(getGroupPage(kind))})`,
-  );
-  const prohibitions = selectProhibitions(query.phraseKeys);
-  return runQuery(catalog, join([...groupSelects, prohibitions], ' UNION ALL '));
+const findEntities = (catalog, query, { blockLists, prefixKinds }) => {
+  const canMatch = (kind) =>
+    [query.key, ...query.singularKeys].some((key) => canContainKey(blockLists, kind, key));
+  const groupSelects = ENTITY_KINDS.filter(canMatch).map((kind) => {
+    const termSource = prefixKinds.includes(kind)
+      ? buildTermPrefixSql(kind, query.key)
+      : buildSubstringSql(blockLists, kind, query.key);
+    const matches = selectEntityMatches(kind, query, termSource);
+    return sql`SELECT * FROM (${matches} ${buildPageSql(getGroupPage(kind))})`;
+  });
+  return runUnion(catalog, [...groupSelects, selectProhibitions(query.phraseKeys)]);
 };
 
 const findTypes = async (catalog, { keywords }) => {
@@ -50,10 +72,11 @@ export const searchCatalog = async (catalog, text) => {
   const query = parseSearchQuery(text);
   if (query.key.length < MIN_QUERY_LENGTH) return { text, prohibitions: [], groups: [] };
 
+  const plan = await planSearch(catalog, query, listPrefixSearches(query));
   const [entities, types, products] = await Promise.all([
-    findEntities(catalog, query),
+    findEntities(catalog, query, plan),
     findTypes(catalog, query),
-    searchProducts(catalog, text, getGroupPage('product')),
+    findProducts(catalog, query, plan, getGroupPage('product')),
   ]);
   const rowsByKind = { ...groupBy(entities, 'kind'), type: types, product: products };
   const groups = Object.entries(GROUP_SIZES)

@@ -1,7 +1,8 @@
 import { join, raw, sqltag as sql } from 'sql-template-tag';
 import { sortByLocalizedName } from '../../domain/search/entityLabels.js';
-import { parseSearchQuery } from '../../domain/search/searchQuery.js';
-import { runQuery, selectTermMatches } from './searchSql.js';
+import { MATCH_RANKS, parseSearchQuery } from '../../domain/search/searchQuery.js';
+import { buildPrefixSql, buildRankSql, inlineInteger, runQuery } from './searchSql.js';
+import { buildSubstringSql, findBlockLists } from './substringIndex.js';
 
 /**
  * A crop, pest, ingredient or company.
@@ -39,10 +40,33 @@ const buildColumnsSql = (kind) => {
   return raw(`'${kind}' AS kind, id, name, productCount, ${optionalColumns.join(', ')}`);
 };
 
+/** Builds the FROM and WHERE clauses of the search terms of `kind` that start with `key`. */
+export const buildTermPrefixSql = (kind, key) =>
+  sql`FROM searchTerms WHERE kind = ${kind} AND ${buildPrefixSql('searchKey', key)}`;
+
+/** Builds the prefix search of the entities of `kind` for `planSearch`. */
+export const buildEntityPrefixSearch = (kind, { key }, page) => ({
+  kind,
+  matches: sql`SELECT DISTINCT entityId ${buildTermPrefixSql(kind, key)}
+    AND (SELECT productCount FROM ${raw(ENTITY_TABLES[kind].tableName)} WHERE id = entityId) > 0`,
+  page,
+});
+
+/**
+ * Selects `entityId`, `matchedTerm` and `matchRank` of each entity of `kind` that matches `query`.
+ * `termSource` holds the FROM and WHERE clauses of the terms that contain the query's key.
+ */
+export const selectTermMatches = (kind, query, termSource) =>
+  sql`SELECT entityId, term AS matchedTerm, min(termRank) AS matchRank FROM (
+      SELECT entityId, term, ${buildRankSql(query)} AS termRank ${termSource}
+      UNION ALL SELECT entityId, term, ${inlineInteger(MATCH_RANKS.exact)}
+      FROM searchTerms WHERE kind = ${kind} AND searchKey IN (${join(query.singularKeys)}))
+    GROUP BY entityId`;
+
 /** Selects the entities of `kind` that match a parsed `query`: best rank, then most products. */
-export const selectEntityMatches = (kind, query) => sql`SELECT ${buildColumnsSql(kind)},
+export const selectEntityMatches = (kind, query, termSource) => sql`SELECT ${buildColumnsSql(kind)},
     ${query.key} AS queryKey, matchedTerm, matchRank
-  FROM (${selectTermMatches(kind, query)})
+  FROM (${selectTermMatches(kind, query, termSource)})
   CROSS JOIN ${raw(ENTITY_TABLES[kind].tableName)} ON id = entityId
   WHERE productCount > 0 ORDER BY matchRank, productCount DESC, sortKey`;
 
@@ -51,8 +75,9 @@ export const selectEntityMatches = (kind, query) => sql`SELECT ${buildColumnsSql
  * `selectEntityMatches`. A partial match never counts: 2,4-D is not the prohibited 2,4-DB.
  * The endings of `metil` and `metílico` name the same substance.
  */
-export const selectProhibitions = (searchKeys) => sql`SELECT 'prohibition', id, name, 0, nameEn,
-    NULL, since, NULL, NULL, NULL
+export const selectProhibitions = (searchKeys) => sql`SELECT 'prohibition' AS kind, id, name,
+    0 AS productCount, nameEn, NULL AS scientificName, since AS prohibitedSince,
+    NULL AS queryKey, NULL AS matchedTerm, NULL AS matchRank
   FROM prohibitions WHERE id IN (SELECT entityId FROM searchTerms
     WHERE kind = 'prohibition' AND replace(searchKey, 'ilico', 'il')
       IN (${join(searchKeys.map((searchKey) => searchKey.replace('ilico', 'il')))}))`;
@@ -72,5 +97,10 @@ export const searchEntities = async (catalog, { kind, text = '', language }) => 
     return sortByLocalizedName(entities, language);
   }
   const query = parseSearchQuery(text);
-  return query.key === '' ? [] : runQuery(catalog, selectEntityMatches(kind, query));
+  if (query.key === '') return [];
+  const blockLists = await findBlockLists(catalog, [query.key]);
+  return runQuery(
+    catalog,
+    selectEntityMatches(kind, query, buildSubstringSql(blockLists, kind, query.key)),
+  );
 };

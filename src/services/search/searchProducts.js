@@ -1,50 +1,79 @@
 import { empty, raw, sqltag as sql } from 'sql-template-tag';
-import {
-  MATCH_RANKS,
-  MIN_QUERY_LENGTH,
-  parseSearchQuery,
-} from '../../domain/search/searchQuery.js';
+import { MIN_QUERY_LENGTH, parseSearchQuery } from '../../domain/search/searchQuery.js';
 import { buildKeywordMatch } from './keywordMatches.js';
 import { buildUseColumns, NO_USE_COLUMNS } from './matchedUse.js';
+import { planSearch } from './searchPlan.js';
 import {
+  buildPrefixRankSql,
   buildPrefixSql,
   buildRankSql,
-  inlineInteger,
+  buildRecordLimitSql,
+  HAS_USE_TABLE_COLUMN,
   queryProductPage,
-  selectProductsByName,
 } from './searchSql.js';
+import { buildSubstringSql, canContainKey } from './substringIndex.js';
 
-/** Up to this key length, thousands of names can contain the key and many start with it. */
-const MAX_SHORT_KEY_LENGTH = 8;
-
-const FROM_PRODUCTS = raw('FROM products CROSS JOIN records ON records.id = products.recordId');
-const JOIN_USES = raw('LEFT JOIN uses ON uses.recordId = records.id');
 const SQL_FALSE = raw('0');
 
-const selectByNamePrefix = (query) => sql`SELECT sortOrder, hasUseTable,
-    ${buildRankSql(query)} AS matchRank, ${NO_USE_COLUMNS}
-  ${FROM_PRODUCTS} WHERE ${buildPrefixSql('searchKey', query.key)}`;
+/** Stops SQLite from merging a subquery into a join, which would compute its columns repeatedly. */
+const NO_FLATTENING = raw('LIMIT -1');
 
-const selectByNumberPrefix = ({ key }) => sql`SELECT sortOrder, hasUseTable,
-    CASE WHEN registrationKey = ${key} THEN ${inlineInteger(MATCH_RANKS.exact)}
-      ELSE ${inlineInteger(MATCH_RANKS.prefix)} END AS matchRank, ${NO_USE_COLUMNS}
-  FROM records CROSS JOIN products ON products.recordId = records.id
-  WHERE ${buildPrefixSql('registrationKey', key)}`;
+const selectByNamePrefix = ({ key }) => sql`SELECT sortOrder, ${HAS_USE_TABLE_COLUMN},
+    ${buildPrefixRankSql('searchKey', key)} AS matchRank, ${NO_USE_COLUMNS}
+  FROM products WHERE ${buildPrefixSql('searchKey', key)}`;
 
-/** Selects the products whose name or number contains the query, or that satisfy `keywordMatch`. */
-const selectByAnyField = (query, keywordMatch) => {
-  const { key, isNumberPart } = query;
-  const needsUses = Boolean(keywordMatch?.namesCrop ?? keywordMatch?.namesPest);
-  const matchesNumber = isNumberPart ? sql`instr(registrationKey, ${key})` : SQL_FALSE;
-  return sql`SELECT sortOrder, hasUseTable, ${buildRankSql(query)} AS matchRank,
-      ${needsUses ? buildUseColumns(query, keywordMatch) : NO_USE_COLUMNS}
-    ${FROM_PRODUCTS} ${needsUses ? JOIN_USES : empty}
-    WHERE sortOrder IN (${keywordMatch?.candidates ?? selectProductsByName(key)}
-      UNION ALL SELECT sortOrder FROM products
-      WHERE recordId IN (SELECT id FROM records WHERE ${matchesNumber}))
-    AND (instr(searchKey, ${key}) OR ${matchesNumber} OR ${keywordMatch?.condition ?? SQL_FALSE})
-    GROUP BY sortOrder`;
+const selectByNumberPrefix = ({ key }, page) => sql`SELECT sortOrder, ${HAS_USE_TABLE_COLUMN},
+    matchRank, ${NO_USE_COLUMNS}
+  FROM (SELECT recordId, ${buildPrefixRankSql('registrationKey', key)} AS matchRank
+    FROM registrationListings WHERE ${buildPrefixSql('registrationKey', key)}
+    ORDER BY matchRank, listOrder ${buildRecordLimitSql(page)})
+  CROSS JOIN products USING (recordId)`;
+
+/** Selects the products whose name or number contains the query, or that match its keywords. */
+const selectByAnyField = (query, plan) => {
+  const { key } = query;
+  const { blockLists } = plan;
+  const keywordMatch = buildKeywordMatch(plan);
+  const canMatchNumber = query.isNumberPart && canContainKey(blockLists, 'registration', key);
+  const numberCandidates = canMatchNumber
+    ? sql`UNION ALL SELECT sortOrder FROM products
+      WHERE recordId IN (SELECT id ${buildSubstringSql(blockLists, 'registration', key)})`
+    : empty;
+  const candidates =
+    keywordMatch?.candidates ??
+    sql`SELECT sortOrder ${buildSubstringSql(blockLists, 'product', key)}`;
+  const containsKey = sql`instr(searchKey, ${key})
+    ${canMatchNumber ? sql`OR instr(registrationKey, ${key})` : empty}`;
+  const selectProducts = (columns) => sql`SELECT sortOrder, hasUseTable,
+      ${buildRankSql(query)} AS matchRank, ${columns}
+    FROM products CROSS JOIN records ON records.id = products.recordId
+    WHERE sortOrder IN (${candidates} ${numberCandidates})
+      AND (${containsKey} OR ${keywordMatch?.productCondition ?? SQL_FALSE})`;
+
+  const useMatch = keywordMatch?.useMatch;
+  if (!useMatch) return selectProducts(NO_USE_COLUMNS);
+  const columns = sql`recordId, searchKey, ${containsKey} AS containsKey, ${useMatch.productColumns}`;
+  return sql`SELECT sortOrder, hasUseTable, matchRank, ${buildUseColumns(query, useMatch)}
+    FROM (${selectProducts(columns)} ${NO_FLATTENING}) LEFT JOIN uses USING (recordId)
+    WHERE containsKey OR ${useMatch.condition} GROUP BY sortOrder`;
 };
+
+const selectMatches = (query, plan, page) => {
+  if (query.isNumberPrefix) return selectByNumberPrefix(query, page);
+  if (plan.prefixKinds.includes('product')) return selectByNamePrefix(query);
+  return selectByAnyField(query, plan);
+};
+
+/** Builds the prefix search of products for `planSearch`. */
+export const buildProductPrefixSearch = ({ key }, page) => ({
+  kind: 'product',
+  matches: sql`SELECT 1 FROM products WHERE ${buildPrefixSql('searchKey', key)}`,
+  page,
+});
+
+/** Returns one `page` of the products that match a parsed `query`, given its `SearchPlan`. */
+export const findProducts = (catalog, query, plan, page) =>
+  queryProductPage(catalog, selectMatches(query, plan, page), page);
 
 /**
  * Returns one page of the products that match `text`, best first, as `queryProductPage` does.
@@ -55,13 +84,6 @@ const selectByAnyField = (query, keywordMatch) => {
 export const searchProducts = async (catalog, text, page) => {
   const query = parseSearchQuery(text);
   if (query.key.length < MIN_QUERY_LENGTH) return [];
-  if (query.isNumberPrefix) return queryProductPage(catalog, selectByNumberPrefix(query), page);
-
-  if (query.key.length <= MAX_SHORT_KEY_LENGTH) {
-    // Prefix matches rank first, so a page that they fill is complete.
-    const prefixMatches = await queryProductPage(catalog, selectByNamePrefix(query), page);
-    if (prefixMatches.length === page.limit) return prefixMatches;
-  }
-  const keywordMatch = await buildKeywordMatch(catalog, query);
-  return queryProductPage(catalog, selectByAnyField(query, keywordMatch), page);
+  const plan = await planSearch(catalog, query, [buildProductPrefixSearch(query, page)]);
+  return findProducts(catalog, query, plan, page);
 };

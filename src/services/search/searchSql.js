@@ -5,6 +5,10 @@ import { PRODUCT_SUMMARY_COLUMNS, PRODUCT_SUMMARY_JOINS } from '../catalog/produ
 /** Runs a statement built with the `sql` tag and returns its rows. */
 export const runQuery = (catalog, statement) => catalog.query(statement.sql, statement.values);
 
+/** Runs `selects`, which have the same columns, as one statement and returns all their rows. */
+export const runUnion = async (catalog, selects) =>
+  selects.length > 0 ? runQuery(catalog, join(selects, ' UNION ALL ')) : [];
+
 /** Writes an integer into the SQL text, because Android binds every SELECT parameter as a string. */
 export const inlineInteger = (value) => raw(String(Math.trunc(value)));
 
@@ -19,11 +23,6 @@ const KEY_UPPER_BOUND = '~';
 export const buildPrefixSql = (columnName, key) =>
   sql`${raw(columnName)} BETWEEN ${key} AND ${key + KEY_UPPER_BOUND}`;
 
-/** Selects the `sortOrder` of the products whose name contains the search `key`. */
-export const selectProductsByName = (key) => sql`SELECT sortOrder
-  FROM productBlocks CROSS JOIN products ON sortOrder BETWEEN firstSortOrder AND lastSortOrder
-  WHERE searchKeys GLOB '*' || ${key} || '*' AND instr(searchKey, ${key})`;
-
 /** Builds the `MATCH_RANKS` value of a row that has `searchKey` and `searchWords` columns. */
 export const buildRankSql = ({ key, words }) => sql`CASE
   WHEN searchKey = ${key} THEN ${inlineInteger(MATCH_RANKS.exact)}
@@ -32,16 +31,20 @@ export const buildRankSql = ({ key, words }) => sql`CASE
   WHEN instr(searchKey, ${key}) THEN ${inlineInteger(MATCH_RANKS.substring)}
   ELSE ${inlineInteger(MATCH_RANKS.otherFields)} END`;
 
-/** Selects `entityId`, `matchedTerm` and `matchRank` of each entity of `kind` that matches `query`. */
-export const selectTermMatches = (kind, query) => {
-  const isExact = sql`searchKey IN (${join(query.singularKeys)})`;
-  return sql`SELECT entityId, term AS matchedTerm, min(termRank) AS matchRank FROM (
-      SELECT entityId, term, ${buildRankSql(query)} AS termRank
-      FROM searchTerms WHERE kind = ${kind} AND instr(searchKey, ${query.key})
-      UNION ALL SELECT entityId, term, ${inlineInteger(MATCH_RANKS.exact)}
-      FROM searchTerms WHERE kind = ${kind} AND ${isExact})
-    GROUP BY entityId`;
-};
+/** Builds the `MATCH_RANKS` value of a row whose `columnName` starts with the search `key`. */
+export const buildPrefixRankSql = (columnName, key) => sql`CASE
+  WHEN ${raw(columnName)} = ${key} THEN ${inlineInteger(MATCH_RANKS.exact)}
+  ELSE ${inlineInteger(MATCH_RANKS.prefix)} END`;
+
+/**
+ * Builds the clause that keeps the records that can have a product on `page`. In `listOrder`, the
+ * first n products of a list belong to its first n records.
+ */
+export const buildRecordLimitSql = ({ limit, offset = 0 }) =>
+  buildPageSql({ limit: offset + limit });
+
+/** The `hasUseTable` column of a row that has a `recordId`, without a join to `records`. */
+export const HAS_USE_TABLE_COLUMN = raw('recordId IN useTableRecords AS hasUseTable');
 
 /** The order of every product list. `sortOrder` is the alphabetical position. */
 const PRODUCT_ORDER = raw('ORDER BY matchRank, hasUseTable DESC, sortOrder');

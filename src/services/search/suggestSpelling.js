@@ -6,7 +6,8 @@ import { correctWord, listShorterQueries } from '../../domain/search/spelling.js
 import { isStopWord } from '../../domain/search/words.js';
 import { splitWords } from '../../domain/text.js';
 import { searchCatalog } from './searchCatalog.js';
-import { buildPageSql, runQuery, selectProductsByName } from './searchSql.js';
+import { buildPageSql, runQuery } from './searchSql.js';
+import { buildSubstringSql, findBlockLists } from './substringIndex.js';
 
 const CORRECTABLE_WORD_PATTERN = /^[a-z]{4,30}$/;
 const MAX_WORD_COUNT = 5;
@@ -29,6 +30,9 @@ const listCandidateWords = async (catalog, word) => {
   const [head, tail] = [word.slice(0, halfLength), word.slice(-halfLength)];
   const terms = sql`SELECT searchWords FROM searchTerms
     WHERE instr(searchKey, ${head}) OR instr(searchKey, ${tail})`;
+  const blockLists = await findBlockLists(catalog, [head, tail]);
+  const selectProductsByName = (key) =>
+    sql`SELECT sortOrder ${buildSubstringSql(blockLists, 'product', key)}`;
   const products = sql`SELECT searchWords FROM products
     WHERE sortOrder IN (${selectProductsByName(head)} UNION ALL ${selectProductsByName(tail)})`;
   const rows = await runQuery(

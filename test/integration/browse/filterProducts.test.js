@@ -91,6 +91,21 @@ test('a random filter lists and counts the same products as a plain JavaScript f
   );
 });
 
+test('a page of a random filter is that slice of the whole list', async () => {
+  const pages = fc.record({ limit: fc.integer({ min: 1, max: 40 }), offset: fc.nat(120) });
+  await fc.assert(
+    fc.asyncProperty(createFilterArbitrary(), pages, async (filter, page) => {
+      const expectedIds = products
+        .filter((product) => matchesFilter(product, filter))
+        .slice(page.offset, page.offset + page.limit)
+        .map(({ id }) => id);
+      const listedProducts = await listFilteredProducts(catalog, filter, page);
+      expect(listedProducts.map(({ id }) => id)).toEqual(expectedIds);
+    }),
+    { seed: 5, numRuns: 40 },
+  );
+});
+
 test('a crop and a pest of different use rows do not match', async () => {
   const listNames = async (filter) =>
     (await listFilteredProducts(catalog, filter, ALL_ROWS)).map(({ tradeName }) => tradeName);

@@ -20,6 +20,48 @@ const findNames = async (text, kind) => (await findGroup(text, kind)).items.map(
 
 const findBestMatch = async (text) => (await searchCatalog(catalog, text)).groups[0].items[0];
 
+describe('a part of a search term', () => {
+  let terms;
+  let termParts;
+
+  const getIds = (entities) => entities.map(({ id }) => id);
+
+  beforeAll(async () => {
+    terms = await catalog.query(`SELECT kind, searchKey, entityId FROM searchTerms
+      WHERE kind IN ('pest', 'company')`);
+    termParts = fc
+      .tuple(fc.noBias(fc.nat(terms.length - 1)), fc.nat(4), fc.integer({ min: 2, max: 20 }))
+      .map(([index, start, length]) => ({
+        kind: terms[index].kind,
+        text: terms[index].searchKey.slice(start, start + length),
+      }))
+      .filter(({ text }) => /^.+[^s]$/.test(text));
+  });
+
+  test('finds the same entities as a scan of every term', async () => {
+    await fc.assert(
+      fc.asyncProperty(termParts, async ({ kind, text }) => {
+        const expectedIds = terms
+          .filter((term) => term.kind === kind && term.searchKey.includes(text))
+          .map(({ entityId }) => entityId);
+        const entities = await searchEntities(catalog, { kind, text });
+        expect(new Set(getIds(entities))).toEqual(new Set(expectedIds));
+      }),
+      { seed: 6 },
+    );
+  });
+
+  test('gives a group with the first of those entities', async () => {
+    await fc.assert(
+      fc.asyncProperty(termParts, async ({ kind, text }) => {
+        const entities = await searchEntities(catalog, { kind, text });
+        expect((await findGroup(text, kind)).items).toEqual(entities.slice(0, 3));
+      }),
+      { seed: 7, numRuns: 40, examples: [[{ kind: 'company', text: 'ag' }]] },
+    );
+  });
+});
+
 describe('entities', () => {
   test.each(['2,4-D', '2,4–D', '2 4 d', '24d'])('%s finds 2,4-D, not prohibited', async (text) => {
     const { groups, prohibitions } = await searchCatalog(catalog, text);

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import difference from 'lodash-es/difference.js';
 import sortBy from 'lodash-es/sortBy.js';
 import uniq from 'lodash-es/uniq.js';
 import { MATCH_RANKS } from '../../../src/domain/search/searchQuery.js';
@@ -53,7 +54,7 @@ test('name matches equal a plain ranking of every trade name', async () => {
   );
 });
 
-test.each(['zo', 'forte', 'fungicida bayer'])(
+test.each(['zo', 'forte', 'fungicida bayer', 'rsco-nema'])(
   'the pages of %s form its whole list',
   async (text) => {
     const expectedProducts = await findProducts(text);
@@ -67,6 +68,25 @@ test.each(['zo', 'forte', 'fungicida bayer'])(
 );
 
 describe('registration numbers', () => {
+  test('the end of a number finds every product whose number contains it', async () => {
+    const products = await catalog.query(`SELECT products.id, registrationKey
+      FROM products JOIN records ON records.id = recordId WHERE registrationKey GLOB 'rsco*'`);
+    const numberParts = fc
+      .tuple(fc.noBias(fc.nat(products.length - 1)), fc.integer({ min: 4, max: 14 }))
+      .map(([index, start]) => products[index].registrationKey.slice(start))
+      .filter((key) => /.\d{3}/.test(key));
+
+    await fc.assert(
+      fc.asyncProperty(numberParts, async (key) => {
+        const expectedProducts = products.filter(({ registrationKey }) =>
+          registrationKey.includes(key),
+        );
+        expect(difference(getIds(expectedProducts), getIds(await findProducts(key)))).toEqual([]);
+      }),
+      { seed: 5, numRuns: 40 },
+    );
+  });
+
   test.each(['RSCO-FUMI-0401', 'fumi 0401'])('every result for %s says Danger', async (text) => {
     const categories = getDistinctValues(await findProducts(text), 'toxCategory');
     expect(uniq(categories.map(getSignalWord))).toEqual(['danger']);

@@ -3,6 +3,7 @@ import path from 'node:path';
 import { writeCatalogDatabase } from '../../../catalog/writeSnapshot.js';
 import { getCatalogMeta } from '../../../src/services/catalog/catalogMeta.js';
 import { loadCatalog } from '../../../src/services/catalog/loadCatalog.js';
+import { searchCatalog } from '../../../src/services/search/searchCatalog.js';
 import { createTempDirectory } from '../../support/paths.js';
 import { buildSmallCatalog } from '../../support/smallCatalog.js';
 import { corruptTable } from '../../support/sqliteFaults.js';
@@ -24,10 +25,10 @@ const installVersion = (catalog, version) =>
   catalog.replace((database) => loadCatalog(database, buildSmallCatalog(version)));
 
 /** Leaves a closed app that updated from version 1 to 5, and returns the stored catalog's path. */
-const storeVersion5 = async (sql = 'SELECT 1') => {
+const storeVersion5 = async (...statements) => {
   const { catalog, close } = await launchWithBundle(1);
   await installVersion(catalog, 5);
-  await catalog.query(sql);
+  for (const sql of statements) await catalog.query(sql);
   await close();
   return path.join(directory, 'catalog-b.db');
 };
@@ -71,6 +72,36 @@ test('a stored catalog in another schema is replaced by the bundled one', async 
   await storeVersion5('UPDATE catalogMeta SET schemaVersion = 0');
   const { catalog } = await launchWithBundle(2);
   expect(await readVersion(catalog)).toBe(2);
+});
+
+describe('a stored catalog with the indexes of an earlier build', () => {
+  beforeEach(() =>
+    storeVersion5(
+      'DROP TABLE searchTrigrams',
+      'CREATE TABLE productBlocks (searchKeys TEXT)',
+      'PRAGMA user_version = 0',
+    ),
+  );
+
+  test('is kept and searched when it is newer than the bundled one', async () => {
+    const { catalog } = await launchWithBundle(1);
+    const { tradeName } = await catalog.queryOne('SELECT tradeName FROM products');
+    const { groups } = await searchCatalog(catalog, tradeName.slice(1));
+    expect(await readVersion(catalog)).toBe(5);
+    expect(groups.at(-1).items[0]).toMatchObject({ tradeName });
+  });
+
+  test('is indexed only once', async () => {
+    await (await launchWithBundle(1)).close();
+    const indexedBytes = fs.readFileSync(path.join(directory, 'catalog-b.db'));
+    await launchWithBundle(1);
+    expect(fs.readFileSync(path.join(directory, 'catalog-b.db')).equals(indexedBytes)).toBe(true);
+  });
+
+  test('is replaced by a bundled one of the same version', async () => {
+    const { settings } = await launchWithBundle(5);
+    expect(settings.get('activeCatalogFile')).toBe('catalog-a.db');
+  });
 });
 
 test.each([

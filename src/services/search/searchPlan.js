@@ -1,0 +1,40 @@
+import { sqltag as sql } from 'sql-template-tag';
+import { listAnchorStems } from './keywordMatches.js';
+import { resolveKeywords, selectKeywordKinds } from './resolveKeywords.js';
+import { buildPageSql, runUnion } from './searchSql.js';
+import { selectBlockLists } from './substringIndex.js';
+
+/**
+ * What the indexes say about a query. It keeps everything that cannot match out of the statements
+ * that select the results.
+ * @typedef {object} SearchPlan
+ * @property {object[]} blockLists - The `BlockList` rows of the query's keys and keywords.
+ * @property {object[]} keywords - The result of `resolveKeywords`.
+ * @property {string[]} prefixKinds - The kinds whose page is filled by prefix matches. Those rank
+ *   first, so no other match is needed.
+ */
+
+const selectFilledPrefix = ({ kind, matches, page: { limit, offset = 0 } }) =>
+  sql`SELECT 'prefixKinds' AS subject, ${kind} AS kind, NULL AS searchKey, NULL AS value
+    FROM (${matches} ${buildPageSql({ limit: 1, offset: offset + limit - 1 })})`;
+
+/**
+ * Reads the `SearchPlan` of a parsed `query` in one statement.
+ * @param {object} catalog - The catalog database.
+ * @param {object} query - A `SearchQuery`.
+ * @param {{kind: string, matches: object, page: object}[]} prefixSearches - For each kind, the
+ *   SELECT of its prefix matches and the page that they would have to fill.
+ */
+export const planSearch = async (catalog, query, prefixSearches) => {
+  const rows = await runUnion(catalog, [
+    ...selectBlockLists([query.key, ...query.singularKeys, ...listAnchorStems(query)]),
+    ...(listAnchorStems(query).length > 0 ? selectKeywordKinds(query) : []),
+    ...prefixSearches.map(selectFilledPrefix),
+  ]);
+  const getRows = (subject) => rows.filter((row) => row.subject === subject);
+  return {
+    blockLists: getRows('blockLists'),
+    keywords: resolveKeywords(query, getRows('keywordKinds')),
+    prefixKinds: getRows('prefixKinds').map(({ kind }) => kind),
+  };
+};
