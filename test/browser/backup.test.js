@@ -4,6 +4,7 @@ import {
   addClient,
   fillInputs,
   installUserDatabase,
+  pickBackupFile,
   saveForm,
   typeProduct,
 } from '../support/logbookActions.js';
@@ -11,16 +12,8 @@ import {
 const FIXTURE_PATH = 'test/fixtures/backup-v1.json';
 const PAGE_OPTIONS = { locale: 'en-US', now: new Date('2027-01-31T19:30:00-06:00') };
 
-const pickFile = async (page, file) => {
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    getVisible(page, 'PickBackupButton').click(),
-  ]);
-  await fileChooser.setFiles(file);
-};
-
 const restoreFile = async (page, file) => {
-  await pickFile(page, file);
+  await pickBackupFile(page, file);
   await getVisible(page, 'RestoreButton').click();
   return getVisible(page, 'RestoreResult').innerText();
 };
@@ -62,7 +55,7 @@ test('restoring 2 clients and 5 entries twice gives 2 and 5', async () => {
 test('a damaged file is refused with its cause and changes nothing', async () => {
   const page = await openApp('/backup', PAGE_OPTIONS);
   const buffer = fs.readFileSync(FIXTURE_PATH).subarray(0, -100);
-  await pickFile(page, { name: 'backup.json', mimeType: 'application/json', buffer });
+  await pickBackupFile(page, { name: 'backup.json', mimeType: 'application/json', buffer });
   expect(await getVisible(page, 'BackupFileError').innerText()).toContain('incomplete or damaged');
   expect(await readRowCounts(page)).toContain('Clients 0 Sites 0 Entries 0');
 });

@@ -1,18 +1,9 @@
 import { getVisible, openApp } from '../support/browserApp.js';
-
-/** Runs in the page: makes the calculator's number parsing throw while it renders. */
-const injectRenderingFault = () => {
-  const { trim } = String.prototype;
-  String.prototype.trim = function trimOrThrow() {
-    if (String(this) === 'fault') throw new Error('Injected fault');
-    return trim.call(this);
-  };
-};
+import { RENDERING_ERROR, triggerRenderingError } from '../support/screenFaults.js';
 
 test('a rendering error shows the recovery screen, whose retry opens Home', async () => {
-  const page = await openApp('/calculator', { expectedError: /Injected fault/ });
-  await page.evaluate(injectRenderingFault);
-  await getVisible(page, 'DoseInput').fill('fault');
+  const page = await openApp('/calculator', { expectedError: RENDERING_ERROR });
+  await triggerRenderingError(page);
   await getVisible(page, 'RecoveryScreen').getByRole('button', { name: 'Reintentar' }).click();
   expect(await getVisible(page, 'SearchInput').inputValue()).toBe('');
 });

@@ -35,16 +35,31 @@ export const installUserDatabase = async (page, bytes) => {
   await page.goto(`${origin}/logbook`);
 };
 
-/** Replaces the open preview's user data with `logbook`, and reloads it on the Logbook tab. */
-export const installLogbook = async (page, logbook) => {
+/** Returns the bytes of a user database that holds `logbook` and has run the SQL `statements`. */
+export const buildUserDatabase = async (logbook, statements = []) => {
   const directory = createTempDirectory();
   const userDb = await openUserDatabase(createNodeSqlite({ directory }));
   await insertLogbook(userDb, logbook);
+  for (const statement of statements) await userDb.execute(statement);
   await userDb.close();
   const bytes = fs.readFileSync(path.join(directory, USER_DATABASE_NAME));
   removeDirectory(directory);
-  await installUserDatabase(page, bytes);
+  return bytes;
+};
+
+/** Replaces the open preview's user data with `logbook`, and reloads it on the Logbook tab. */
+export const installLogbook = async (page, logbook) => {
+  await installUserDatabase(page, await buildUserDatabase(logbook));
   await getVisible(page, 'SitePreviewList').waitFor();
+};
+
+/** Picks a backup `file`, a path or a Playwright file payload, on the Backup screen. */
+export const pickBackupFile = async (page, file) => {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    getVisible(page, 'PickBackupButton').click(),
+  ]);
+  await fileChooser.setFiles(file);
 };
 
 /** Presses Save and waits until the screen `nextTestID` has replaced the form. */

@@ -91,6 +91,7 @@ const SavePresetPanel = ({ inputs, selection, defaultName, onClose }) => {
           role='alert'
           title={t('error_save_title')}
           message={t('error_save_message')}
+          testID='PresetSaveError'
         />
       )}
       <Button

@@ -60,7 +60,7 @@ const ExportForm = ({ clients, initialClientId }) => {
   const footer = (
     <>
       {fileMutation.isError && (
-        <Notice kind='error' role='alert' message={t('export_error_write')} />
+        <Notice kind='error' role='alert' message={t('export_error_write')} testID='ExportError' />
       )}
       {shareMutation.isError && (
         <Notice kind='error' role='alert' message={t('export_error_share')} />
