@@ -5,23 +5,21 @@ import Eye from 'lucide-react-native/icons/eye';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileText from 'lucide-react-native/icons/file-text';
 import Share2 from 'lucide-react-native/icons/share-2';
-import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
 import ClientPickerSheet from '../../components/ClientPickerSheet.js';
-import Notice from '../../components/Notice.js';
 import OptionRow from '../../components/OptionRow.js';
 import Screen from '../../components/Screen.js';
 import ScreenHeader from '../../components/ScreenHeader.js';
 import ScrollBody from '../../components/ScrollBody.js';
 import SectionStrip from '../../components/SectionStrip.js';
 import SelectField from '../../components/SelectField.js';
-import { findExportProblem, MAX_PDF_ENTRY_COUNT } from '../../domain/export/exportFile.js';
-import { formatNumber } from '../../domain/numbers.js';
+import { findExportProblem } from '../../domain/export/exportFile.js';
 import { useCreateExportFile, useExportCount, useShareFile } from '../../hooks/export/useExport.js';
 import { useExportRange } from '../../hooks/export/useExportRange.js';
 import { useStyles } from '../../hooks/useTheme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import DateRangeFields from './DateRangeFields.js';
+import ExportSummary from './ExportSummary.js';
 
 const FORMAT_ICONS = { pdf: FileText, csv: FileSpreadsheet };
 
@@ -57,27 +55,15 @@ const ExportForm = ({ clients, initialClientId }) => {
     fileMutation.mutate({ ...filter, format }, { onSuccess: openFile });
   };
 
+  const getErrorKey = () => {
+    if (fileMutation.isError) return 'export_error_write';
+    return shareMutation.isError ? 'export_error_share' : null;
+  };
+
   const footer = (
     <>
-      {fileMutation.isError && (
-        <Notice kind='error' role='alert' message={t('export_error_write')} testID='ExportError' />
-      )}
-      {shareMutation.isError && (
-        <Notice kind='error' role='alert' message={t('export_error_share')} />
-      )}
       <View aria-live='polite' testID='ExportSummary'>
-        {problem && (
-          <Notice
-            kind='warning'
-            title={t(`export_${problem}_title`, { max: formatNumber(MAX_PDF_ENTRY_COUNT) })}
-            message={t(`export_${problem}_message`)}
-          />
-        )}
-        {!problem && entryCount > 0 && (
-          <AppText variant='row' style={styles.count}>
-            {t('export_entry_count', { count: entryCount })}
-          </AppText>
-        )}
+        <ExportSummary problem={problem} errorKey={getErrorKey()} entryCount={entryCount} />
       </View>
       <Button
         label={t(`export_action_${format}`)}
@@ -131,7 +117,6 @@ const ExportForm = ({ clients, initialClientId }) => {
 
 const createStyles = (theme) => ({
   formats: { marginHorizontal: -theme.gutter, marginTop: 4 },
-  count: { textAlign: 'center' },
 });
 
 export default ExportForm;

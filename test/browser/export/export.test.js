@@ -11,6 +11,7 @@ import {
   saveForm,
 } from '../../support/logbookActions.js';
 import { buildClient, buildEntry, buildLogbook } from '../../support/logbookFactory.js';
+import { failFileReads, failNextFileWrite } from '../../support/screenFaults.js';
 
 /** 31 January in Mexico City, and already February in UTC. */
 const NOW = new Date('2027-01-31T19:30:00-06:00');
@@ -95,6 +96,37 @@ test('the shortcut for all entries follows the picked client', async () => {
   await pickClient(page, 'Rancho Ficticio');
   await waitForText(getVisible(page, 'ExportSummary'), '1 entry');
   expect((await exportCsv(page)).records).toMatchObject([{ Date: '2024-05-01' }]);
+});
+
+describe('after a failed write', () => {
+  let page;
+
+  beforeEach(async () => {
+    page = await openExport({ entries: [buildEntry()] });
+    await failNextFileWrite(page);
+    await page.getByRole('radio', { name: 'CSV' }).click();
+    await getVisible(page, 'CreateExportButton').click();
+  });
+
+  test('the failure is reported and a retry exports the entries', async () => {
+    expect(await page.getByRole('alert').innerText()).toContain('could not be created');
+    expect((await exportCsv(page)).records).toHaveLength(1);
+  });
+
+  test('the refusal of an empty range replaces the error', async () => {
+    await getVisible(page, 'ExportError').waitFor();
+    await page.getByRole('radio', { name: 'Last month' }).click();
+    await expectRefusal(page, 'No entries in this range');
+    expect(await getVisible(page, 'ExportError').count()).toBe(0);
+  });
+});
+
+test('a PDF that cannot be previewed is reported and can still be shared', async () => {
+  const page = await openExport({ entries: [buildEntry()] });
+  await failFileReads(page);
+  await getVisible(page, 'CreateExportButton').click();
+  expect(await getVisible(page, 'EmptyState').innerText()).toContain('could not be shown');
+  expect(await getVisible(page, 'ShareReportButton').isEnabled()).toBe(true);
 });
 
 test('a failed share is reported', async () => {
