@@ -167,6 +167,25 @@ test('a changed favourite is reported, across a relaunch, until it is dismissed'
   await page.getByTestId('UpdateBanner').waitFor({ state: 'detached' });
 });
 
+test('returning to the foreground 6 hours after a check installs an update', async () => {
+  let { version } = BUNDLED_RELEASE;
+  const page = await openInEnglish('/update', {
+    now: new Date('2027-03-01T12:00:00Z'),
+    catalogApi: createCatalogApi(
+      (response) => sendGzip(response, buildPayload()),
+      (response) => sendRelease(response, { version }),
+    ),
+  });
+  await waitForText(getVisible(page, 'UpdateResult'), 'up to date');
+
+  version = NEXT_VERSION;
+  await page.clock.setSystemTime('2027-03-01T18:05:00Z');
+  // The preview's `AppState` reports `active` on this event while the page is visible.
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+
+  await expectInstalledVersion(page, NEXT_VERSION);
+});
+
 describe("the preview's panel", () => {
   let page;
 

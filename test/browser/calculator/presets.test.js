@@ -1,6 +1,7 @@
 import { getVisible, openApp, waitForText } from '../../support/browserApp.js';
 import { fillMix, readResult, selectLabelUse } from '../../support/calculatorActions.js';
 import { pressTwice } from '../../support/logbookActions.js';
+import { installFullDatabase } from '../../support/screenFaults.js';
 
 /** Saves a preset of Decis Forte at 130 mL/ha on 3 ha, then relaunches the calculator. */
 const openWithPreset = async (pressButton = (locator) => locator.click()) => {
@@ -56,18 +57,17 @@ test("another product's dose loads only together with that product", async () =>
   expect(await readProduct(page)).toBe('Decis Forte');
 });
 
-test('pressing Save twice stores one preset', async () => {
-  const page = await openApp('/calculator');
+test('a failed save is reported and keeps the typed name', async () => {
+  const page = await openApp('/');
+  await installFullDatabase(page, ['calcPresets']);
+  await getVisible(page, 'HomeTab').click();
+  await getVisible(page, 'CalculatorShortcut').click();
   await fillMix(page, '1', '3', '300', '15');
   await getVisible(page, 'SavePresetButton').click();
   await getVisible(page, 'PresetNameInput').fill('Mochila');
-  await getVisible(page, 'ConfirmPresetButton').evaluate((button) => {
-    button.click();
-    button.click();
-  });
-  await getVisible(page, 'PresetsButton').click();
-  await waitForText(getVisible(page, 'PresetRow'), 'Mochila');
-  expect(await getVisible(page, 'PresetRow').count()).toBe(1);
+  await getVisible(page, 'ConfirmPresetButton').click();
+  expect(await page.getByRole('alert').innerText()).toContain('No se pudo guardar');
+  expect(await getVisible(page, 'PresetNameInput').inputValue()).toBe('Mochila');
 });
 
 test('deleting the only preset brings back the empty state', async () => {
