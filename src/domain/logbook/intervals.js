@@ -20,6 +20,14 @@ const REQUIRED_FIELDS = {
   premises: ['reentryHours'],
 };
 
+/** Catalog animals that are never milked. Any other animal, or a typed one, may be. */
+const NON_DAIRY_CROP_IDS = ['porcinos-en-engorda'];
+
+const listRequiredFields = ({ treatmentKind, cropId }) =>
+  treatmentKind === 'animals' && NON_DAIRY_CROP_IDS.includes(cropId)
+    ? ['meatWithdrawalDays']
+    : REQUIRED_FIELDS[treatmentKind];
+
 /** Returns the unit of an interval field: `hours` or `days`. */
 export const getIntervalUnit = (field) => (field === 'reentryHours' ? 'hours' : 'days');
 
@@ -28,7 +36,7 @@ export const isNumericInterval = (value) => Boolean(value) && !Number.isNaN(Numb
 
 /** Tells whether an interval applies to `entry`: it has a value, or the treatment kind requires it. */
 export const hasIntervalField = (entry, field) =>
-  Boolean(entry[field]) || REQUIRED_FIELDS[entry.treatmentKind].includes(field);
+  Boolean(entry[field]) || listRequiredFields(entry).includes(field);
 
 /** Lists the interval fields that apply to `entry`. A listed field without a value is unknown. */
 export const listIntervalFields = (entry) =>
@@ -36,7 +44,7 @@ export const listIntervalFields = (entry) =>
 
 /** Lists the interval fields that apply to `entry` and have no value. */
 export const listUnknownFields = (entry) =>
-  REQUIRED_FIELDS[entry.treatmentKind].filter((field) => !entry[field]);
+  listRequiredFields(entry).filter((field) => !entry[field]);
 
 /** Lists the interval fields of `entry` that never end. */
 export const listPermanentFields = (entry) =>

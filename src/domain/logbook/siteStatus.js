@@ -50,13 +50,13 @@ const getRestriction = (field, { latestEnds, unknownFields, undatedEntries }, no
  * Computes the status of one site at `now`.
  * @param {object} source - `datedEntries`, whose numeric intervals may be running;
  *   `undatedEntries`, which have an unknown or permanent interval and each stand for `entryCount`
- *   similar entries; and the `treatmentKind` of the latest entry, null without entries.
+ *   similar entries; and the latest entry's `treatmentKind` and `cropId`, null without entries.
  * @param {Date} now - The current time.
  * @returns {{restrictions: Restriction[], unknownEntries: object[], unknownCount: number}}
  */
 export const getSiteStatus = (source, now) => {
-  const { datedEntries, undatedEntries, treatmentKind } = source;
-  const currentFields = treatmentKind ? listIntervalFields({ treatmentKind }) : [];
+  const { datedEntries, undatedEntries, treatmentKind, cropId } = source;
+  const currentFields = treatmentKind ? listIntervalFields({ treatmentKind, cropId }) : [];
   const entries = [...datedEntries, ...undatedEntries];
   const fields = INTERVAL_FIELDS.filter(
     (field) =>
@@ -100,6 +100,7 @@ export const buildSiteStatuses = ({ sites, datedEntries, undatedEntries }, now) 
       datedEntries: datedBySite[getSiteKey(site)] ?? [],
       undatedEntries: undatedBySite[getSiteKey(site)] ?? [],
       treatmentKind: site.treatmentKind,
+      cropId: site.cropId,
     };
     return { ...site, ...getSiteStatus(source, now) };
   });

@@ -18,7 +18,7 @@ import { useFormValues } from '../../hooks/logbook/useFormValues.js';
 import { useFormField } from '../../hooks/useFormField.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 
-const WATCHED_FIELDS = [...INTERVAL_FIELDS, ...LABEL_TEXT_FIELDS, 'treatmentKind'];
+const WATCHED_FIELDS = [...INTERVAL_FIELDS, ...LABEL_TEXT_FIELDS, 'treatmentKind', 'cropId'];
 
 const OFFERED_KEYWORDS = {
   reentryHours: [INTERVAL_NOT_ON_LABEL],
@@ -28,7 +28,7 @@ const OFFERED_KEYWORDS = {
   milkWithdrawalDays: [INTERVAL_NOT_ON_LABEL, INTERVAL_NEVER],
 };
 
-/** The interval fields that apply to the form's `treatmentKind`, with the label's own wording. */
+/** The interval fields that apply to what was treated, with the label's own wording. */
 const IntervalFields = ({ control }) => {
   const { t } = useTranslation();
   const values = useFormValues(control, WATCHED_FIELDS);

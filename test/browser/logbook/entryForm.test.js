@@ -10,7 +10,7 @@ import {
   saveForm,
   typeProduct,
 } from '../../support/logbookActions.js';
-import { buildClient, buildEntry } from '../../support/logbookFactory.js';
+import { buildClient, buildEntry, CATTLE_COLUMNS } from '../../support/logbookFactory.js';
 
 const OPTIONS = { locale: 'en-US', now: new Date('2027-01-20T22:00-06:00') };
 
@@ -83,6 +83,30 @@ test('a cattle treatment asks about meat and milk, not harvest', async () => {
   const headerText = await waitForText(page.getByTestId('AuditSection'), 'Meat: 28 days');
   expect(headerText).toContain('Milk: Not for consumption');
   expect(headerText).not.toMatch(/Harvest|Re-entry/);
+});
+
+test('a pig treatment asks about milk only once its animal changes to cattle', async () => {
+  const page = await openNewEntry();
+  await pickProduct(page, 'Endectoplex Iny');
+  await pickLabelUse(page, 'porcinos');
+  const auditSection = page.getByTestId('AuditSection');
+  expect(await waitForText(auditSection, 'Meat: 28 days')).not.toContain('Milk');
+
+  await getVisible(page, 'CropField').click();
+  await getVisible(page, 'SheetSearchInput').fill('vacas');
+  await getVisible(page, 'CropRow').getByText('Cattle', { exact: true }).click();
+  expect(await waitForText(auditSection, 'Milk')).toContain('Milk: Unknown');
+});
+
+test.each([
+  ['hides an empty water field', null, 0],
+  ['keeps a filled water field', '20', 1],
+])('a dose by live weight %s', async (_description, waterL, expectedCount) => {
+  const columns = { ...CATTLE_COLUMNS, doseUnit: 'mL/50kg', liveWeightKg: '200', waterL };
+  const page = await openStoredEntry(columns);
+  await pressButton(page, 'Edit entry');
+  await getVisible(page, 'LiveWeightInput').waitFor();
+  expect(await getVisible(page, 'WaterInput').count()).toBe(expectedCount);
 });
 
 test('a catalog crop is named in the interface language', async () => {

@@ -11,7 +11,7 @@ import { useFormField } from '../../../hooks/useFormField.js';
 import { useTranslation } from '../../../hooks/useTranslation.js';
 import IntervalFields from '../IntervalFields.js';
 
-const WATCHED_FIELDS = [...INTERVAL_FIELDS, 'treatmentKind'];
+const WATCHED_FIELDS = [...INTERVAL_FIELDS, 'treatmentKind', 'cropId'];
 
 /** The collapsed fields that auditors ask for. While closed, its header shows the intervals. */
 const AuditSection = ({ control, isOpen, onToggle }) => {

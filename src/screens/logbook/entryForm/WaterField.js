@@ -12,15 +12,19 @@ import { applyChanges } from './applyChanges.js';
 const WaterField = ({ form }) => {
   const { t } = useTranslation();
   const doseUnit = useWatch({ control: form.control, name: 'doseUnit', exact: true });
+  const basis = getDoseBasis(doseUnit);
   const confirmWater = (changes) =>
     applyChanges(form, { waterInputs: getWaterState(form.getValues()).inputs, ...changes });
+
+  // A dose by live weight is given undiluted. Water that was already entered stays editable.
+  if (basis === 'liveWeight' && form.getValues('waterL') === '') return null;
   return (
     <>
       <TextField
         control={form.control}
         name='waterL'
         label={t('logbook_water')}
-        hint={getDoseBasis(doseUnit) === 'water' ? t('logbook_water_hint') : undefined}
+        hint={basis === 'water' ? t('logbook_water_hint') : undefined}
         suffix='L'
         inputMode='decimal'
         onChangeText={() => confirmWater()}
