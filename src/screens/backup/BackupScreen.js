@@ -31,7 +31,10 @@ const BackupScreen = () => {
             ) : (
               <SaveSection {...status} />
             )}
-            <RestoreSection onFeedbackLayout={() => scrollRef.current?.scrollToEnd()} />
+            <RestoreSection
+              isMainAction={status.isDamaged}
+              onFeedbackLayout={() => scrollRef.current?.scrollToEnd()}
+            />
           </ScrollBody>
         )}
       </QueryBoundary>

@@ -15,7 +15,7 @@ import RowCounts from './RowCounts.js';
  * Picks a backup file, shows its content, and restores it on confirmation. `onFeedbackLayout` is
  * called when a preview, result or error appears below the button.
  */
-const RestoreSection = ({ onFeedbackLayout }) => {
+const RestoreSection = ({ isMainAction, onFeedbackLayout }) => {
   const { t } = useTranslation();
   const pick = usePickBackup();
   const restore = useRestoreBackup();
@@ -34,7 +34,7 @@ const RestoreSection = ({ onFeedbackLayout }) => {
   return (
     <>
       <Button
-        variant='outlined'
+        variant={isMainAction && !backup ? 'filled' : 'outlined'}
         icon={FolderOpen}
         label={t('backup_pick')}
         isBusy={pick.isPending}

@@ -48,11 +48,17 @@ const LiveTotal = ({ control, use }) => {
 };
 
 const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 12,
+    rowGap: 4,
+  },
   total: { minWidth: '36%', maxWidth: '100%' },
   amount: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   amountText: { flexShrink: 1 },
-  button: { flexGrow: 1, flexBasis: 125 },
+  button: { flexGrow: 1, flexBasis: 132, paddingHorizontal: 6 },
 });
 
 export default CalculatorFooter;

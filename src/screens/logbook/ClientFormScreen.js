@@ -48,6 +48,7 @@ const ClientFormScreen = ({ navigation, route }) => {
         control={form.control}
         name='name'
         label={t('name')}
+        hint={t('logbook_client_name_hint')}
         isRequired
         autoFocus={!client}
         autoCapitalize='words'

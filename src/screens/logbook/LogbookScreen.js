@@ -122,7 +122,9 @@ const ClientList = ({ clients, sites, query }) => {
       data={filterByText(clients, query, (client) => client.name)}
       renderItem={({ item }) => <ClientRow client={item} openSiteCount={openSiteCounts[item.id]} />}
       ListHeaderComponent={query === '' ? header : null}
-      ListEmptyComponent={<EmptyState message={t('no_matches')} />}
+      ListEmptyComponent={
+        <EmptyState title={t('no_matches')} message={t('search_no_matches_hint')} />
+      }
     />
   );
 };

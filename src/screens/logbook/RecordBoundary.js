@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
+import Button from '../../components/Button.js';
 import EmptyState from '../../components/EmptyState.js';
 import QueryBoundary from '../../components/QueryBoundary.js';
 import Screen from '../../components/Screen.js';
@@ -7,13 +9,18 @@ import { useTranslation } from '../../hooks/useTranslation.js';
 
 /** Renders the screen `children(record)`, or one titled `title` while loading, failed or deleted. */
 const RecordBoundary = ({ query, title, children }) => {
+  const navigation = useNavigation();
   const { t } = useTranslation();
   if (query.data) return children(query.data);
   return (
     <Screen>
       <ScreenHeader title={title} />
       <QueryBoundary query={query}>
-        {() => <EmptyState icon={SearchX} message={t('logbook_missing')} />}
+        {() => (
+          <EmptyState icon={SearchX} message={t('logbook_missing')}>
+            <Button variant='outlined' label={t('back')} onPress={() => navigation.goBack()} />
+          </EmptyState>
+        )}
       </QueryBoundary>
     </Screen>
   );

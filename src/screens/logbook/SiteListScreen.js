@@ -23,6 +23,7 @@ const SiteListScreen = ({ route }) => {
           <FlashList
             data={clientId ? sites : sites.filter(hasOpenInterval)}
             keyExtractor={getSiteKey}
+            contentContainerStyle={styles.list}
             renderItem={({ item }) => (
               <SiteCard site={item} showsClient={!clientId} style={styles.card} />
             )}
@@ -35,6 +36,7 @@ const SiteListScreen = ({ route }) => {
 };
 
 const createStyles = (theme) => ({
+  list: { paddingTop: 14 },
   card: { marginHorizontal: theme.gutter, marginBottom: 12 },
 });
 

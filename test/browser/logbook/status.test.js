@@ -44,7 +44,7 @@ describe('an unknown interval', () => {
     const { siteList } = await openLogbook(entries);
     const statusText = await siteList.innerText();
     expect(statusText).toMatch(/No harvest until\s+6 Jan 2027, 21:30 or later/);
-    expect(statusText).toMatch(/Ficticio B\s+Unknown: check the label/);
+    expect(statusText).toMatch(/Ficticio B\s+Interval unknown: check the label/);
   });
 
   test('can be typed from the container', async () => {
@@ -52,7 +52,7 @@ describe('an unknown interval', () => {
     await getVisible(page, 'RecordIntervalsButton').click();
     await page.getByRole('textbox', { name: 'Pre-harvest interval' }).fill('14');
     await saveForm(page, 'Logbook');
-    expect(await waitForText(siteList, '19 Jan 2027, 21:30')).not.toContain('Unknown');
+    expect(await waitForText(siteList, '19 Jan 2027, 21:30')).not.toMatch(/unknown/i);
   });
 
   test('can be recorded as not given by the label', async () => {

@@ -95,6 +95,7 @@ export default {
     await visit('home-recent', 'RecentProducts', 'Clavis');
     await press('FavouritesTab');
     await press('FavouritesTab');
+    await visit('favourites-comparable', 'CompareModeButton');
     await press('CompareModeButton');
     await press('CompareCheckbox');
     await visit('favourites-selecting', 'CompareCheckbox');

@@ -66,23 +66,34 @@ export default {
     await fill({ TotalInput: '300', AreaInput: '3' });
     await visit('entry-form-stale-total', 'TotalNotice');
   },
-  livestock: async ({ page, openProduct, press, fill, visit }) => {
+  livestock: async ({ page, openPath, openProduct, press, fill, visit }) => {
     await press('LogbookTab');
     await visit('logbook-empty', 'AddClientButton');
     await addClient(page, 'Sociedad Ganadera Ficticia de los Altos y la Ciénega, S.P.R. de R.L.');
     await visit('client-empty', 'AddEntryButton');
     await openProduct('Endectoplex TF');
     await visit('product-livestock', 'ToxicBand');
-    await press('LogApplicationButton');
+    await press('CalculateDoseButton');
     await visit('pest-choice', 'PestOption');
     await press('PestOption');
     await fill({ AreaInput: '40', LiveWeightInput: '350' });
+    await visit('calculator-livestock', 'CalculatorResult');
+    await press('SaveToLogbookButton');
     await visit('entry-form-livestock', 'TotalInput');
     await press('ClientField');
     await visit('client-picker', 'ClientOption');
     await press('ClientOption');
     await saveForm(page, 'EntryDetail');
     await visit('entry-livestock', 'RestrictionRow');
+    await press('LogbookTab');
+    await press('ClientRow');
+    await press('DeleteButton');
+    await visit('client-deletion', 'ConfirmPanel');
+    await page.getByRole('dialog').getByRole('button').last().click();
+    await press('HomeTab');
+    await visit('entry-missing', 'EmptyState');
+    await openPath('/export');
+    await visit('export-no-clients', 'EmptyState');
   },
   export: async ({ page, press, fill, closePanel, visit }) => {
     await press('LogbookTab');
@@ -130,8 +141,5 @@ export default {
     await press('ClientRow');
     await press('ExportButton');
     await visit('export-empty-range', 'ExportSummary', /\S/);
-    await press('BackButton');
-    await press('DeleteButton');
-    await visit('client-deletion', 'ConfirmPanel');
   },
 };

@@ -16,6 +16,7 @@ export default {
   logbook_client_edit: 'Edit client',
   logbook_client_choose: 'Choose a client',
   logbook_client_search: 'Search clients',
+  logbook_client_name_hint: 'For your own land, type your name or your ranch’s.',
   logbook_client_kind: 'Type',
   logbook_client_kind_client: 'Client',
   logbook_client_kind_ranch: 'Ranch',
@@ -131,8 +132,8 @@ export default {
   logbook_until_meatWithdrawalDays: 'No slaughter until',
   logbook_until_milkWithdrawalDays: 'No milk use until',
   logbook_state_clear: 'No wait pending',
-  logbook_state_unknown: 'Unknown',
-  logbook_check_label: 'Unknown: check the label',
+  logbook_state_unknown: 'Unknown wait',
+  logbook_check_label: 'Interval unknown: check the label',
   logbook_state_permanent: 'Not for human consumption',
   logbook_or_later: 'or later',
   logbook_unknown_more: {

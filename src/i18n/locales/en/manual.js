@@ -108,7 +108,7 @@ export default {
       },
       {
         title: 'Unknown is not clear',
-        text: 'If an interval is missing, the site says “Unknown: check the label” and names the product. Tap it to copy the period from the container or to mark “The label gives none”.',
+        text: 'If an interval is missing, the site says “Interval unknown: check the label” and names the product. Tap it to copy the period from the container or to mark “The label gives none”.',
       },
     ],
   },

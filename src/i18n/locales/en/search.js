@@ -17,7 +17,7 @@ export default {
   search_group_product: 'Products',
   search_group_ingredient: 'Active ingredients',
   search_group_company: 'Companies',
-  search_group_crop: 'Crops',
+  search_group_crop: 'Crops and uses',
   search_group_pest: 'Pests',
   search_group_type: 'Product types',
   search_see_all_product: 'See all products',

@@ -16,6 +16,7 @@ export default {
   logbook_client_edit: 'Editar cliente',
   logbook_client_choose: 'Elige un cliente',
   logbook_client_search: 'Buscar cliente',
+  logbook_client_name_hint: 'Si aplicas en lo tuyo, escribe tu nombre o el de tu rancho.',
   logbook_client_kind: 'Tipo',
   logbook_client_kind_client: 'Cliente',
   logbook_client_kind_ranch: 'Rancho',
@@ -138,8 +139,8 @@ export default {
   logbook_until_meatWithdrawalDays: 'No sacrificar hasta',
   logbook_until_milkWithdrawalDays: 'No usar la leche hasta',
   logbook_state_clear: 'Sin espera pendiente',
-  logbook_state_unknown: 'Desconocido',
-  logbook_check_label: 'Desconocido: revisa la etiqueta',
+  logbook_state_unknown: 'Espera desconocida',
+  logbook_check_label: 'Intervalo desconocido: revisa la etiqueta',
   logbook_state_permanent: 'No apta para consumo humano',
   logbook_or_later: 'o\u00a0después',
   logbook_unknown_more: {

@@ -108,7 +108,7 @@ export default {
       },
       {
         title: 'Desconocido no es libre',
-        text: 'Si falta un intervalo, el sitio dice «Desconocido: revisa la etiqueta» y nombra el producto. Tócalo para copiar el plazo del envase o marcar «La etiqueta no lo indica».',
+        text: 'Si falta un intervalo, el sitio dice «Intervalo desconocido: revisa la etiqueta» y nombra el producto. Tócalo para copiar el plazo del envase o marcar «La etiqueta no lo indica».',
       },
     ],
   },
@@ -146,7 +146,7 @@ export default {
       },
       {
         title: 'Guardar',
-        text: '«Guardar en bitácora» pasa el cálculo a una aplicación. «Guardar esta mezcla» lo conserva para otro día, en el marcador de arriba.',
+        text: '«Anotar en bitácora» pasa el cálculo a una aplicación. «Guardar esta mezcla» lo conserva para otro día, en el marcador de arriba.',
       },
     ],
   },

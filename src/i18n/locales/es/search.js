@@ -17,7 +17,7 @@ export default {
   search_group_product: 'Productos',
   search_group_ingredient: 'Ingredientes activos',
   search_group_company: 'Empresas',
-  search_group_crop: 'Cultivos',
+  search_group_crop: 'Cultivos y usos',
   search_group_pest: 'Plagas',
   search_group_type: 'Tipos de producto',
   search_see_all_product: 'Ver todos los productos',
