@@ -1,7 +1,7 @@
 import { empty, join, raw, sqltag as sql } from 'sql-template-tag';
 import { hasUseCondition } from '../../domain/search/productFilter.js';
 import {
-  buildRecordLimitSql,
+  buildLeadingRowsSql,
   HAS_USE_TABLE_COLUMN,
   queryProductPage,
   runQuery,
@@ -77,14 +77,17 @@ export const countFilteredProducts = async (catalog, filter) => {
   return productCount;
 };
 
-/** Returns one `page` of the products that match a `ProductFilter`, those with a use table first. */
+/**
+ * Returns one `page` of the products that match a `ProductFilter`, those with a use table first.
+ * The first n products of a list belong to its first n records in `listOrder`.
+ */
 export const listFilteredProducts = (catalog, filter, page) =>
   queryProductPage(
     catalog,
     sql`SELECT sortOrder, ${HAS_USE_TABLE_COLUMN}, NULL AS matchRank,
       ${selectMatchedUse('cropId', 'cropIds', filter)} AS cropId,
       ${selectMatchedUse('pestId', 'pestIds', filter)} AS pestId
-    FROM (SELECT recordId ${buildListingsSql(filter)} ORDER BY listOrder ${buildRecordLimitSql(page)})
+    FROM (SELECT recordId ${buildListingsSql(filter)} ORDER BY listOrder ${buildLeadingRowsSql(page)})
     CROSS JOIN products USING (recordId)`,
     page,
   );

@@ -10,22 +10,22 @@ const buildCropIdSql = ({ words }, namesCrop) => sql`coalesce(
     THEN uses.cropId END),
   min(CASE WHEN ${namesCrop} THEN uses.cropId END))`;
 
-/**
- * The only matching pest or, among several, the one with the longest label name that was typed
- * whole. A three-digit length prefix makes `max` select it, and `substr` removes the prefix.
- */
-const buildPestIdSql = ({ phraseKeys }, namesPest) => sql`CASE WHEN max(${namesPest}) THEN
-  CASE WHEN min(uses.pestId) = max(uses.pestId) THEN min(uses.pestId)
-  ELSE substr(max((SELECT printf('%03d', length(terms.searchKey)) || entityId FROM searchTerms AS terms
-    WHERE kind = 'pest' AND terms.searchKey IN (${join(phraseKeys)})
-      AND entityId = uses.pestId AND term = uses.pestName COLLATE NOCASE)), 4) END END`;
+/** Selects, for `planSearch`, the runs of words in a parsed query that are whole names of pests. */
+export const selectPestKeys = ({ phraseKeys }) => sql`SELECT 'pestKeys', kind, searchKey, NULL
+  FROM searchTerms WHERE kind = 'pest' AND searchKey IN (${join(phraseKeys)})`;
 
-/**
- * Builds the aggregate columns `cropId` and `pestId`: the use on which a matched product opens.
- * Both are NULL for a product that matches by name.
- */
-export const buildUseColumns = (query, { namesCrop, namesPest }) => sql`
-  CASE WHEN NOT instr(searchKey, ${query.key})
-    THEN ${namesCrop ? buildCropIdSql(query, namesCrop) : SQL_NULL} END AS cropId,
-  CASE WHEN NOT instr(searchKey, ${query.key})
-    THEN ${namesPest ? buildPestIdSql(query, namesPest) : SQL_NULL} END AS pestId`;
+/** A three-digit length prefix makes `max` select the longest name, and `substr` removes it. */
+const buildLongestNamePestSql = (pestKeys) => sql`substr(max((
+  SELECT printf('%03d', length(searchKey)) || entityId FROM searchTerms
+  WHERE kind = 'pest' AND searchKey IN (${join(pestKeys)})
+    AND entityId = uses.pestId AND term = uses.pestName COLLATE NOCASE)), 4)`;
+
+/** The only matching pest or, among several, the one with the longest label name typed whole. */
+const buildPestIdSql = ({ pestKeys }, namesPest) => sql`CASE WHEN max(${namesPest}) THEN
+  CASE WHEN min(uses.pestId) = max(uses.pestId) THEN min(uses.pestId)
+  ELSE ${pestKeys.length > 0 ? buildLongestNamePestSql(pestKeys) : SQL_NULL} END END`;
+
+/** Builds the aggregate columns `cropId` and `pestId`: the use on which a matched product opens. */
+export const buildUseColumns = (query, plan, { namesCrop, namesPest }) => sql`
+  ${namesCrop ? buildCropIdSql(query, namesCrop) : SQL_NULL} AS cropId,
+  ${namesPest ? buildPestIdSql(plan, namesPest) : SQL_NULL} AS pestId`;

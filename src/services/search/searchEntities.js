@@ -1,4 +1,5 @@
-import { join, raw, sqltag as sql } from 'sql-template-tag';
+import without from 'lodash-es/without.js';
+import { empty, join, raw, sqltag as sql } from 'sql-template-tag';
 import { sortByLocalizedName } from '../../domain/search/entityLabels.js';
 import { MATCH_RANKS, parseSearchQuery } from '../../domain/search/searchQuery.js';
 import { buildPrefixSql, buildRankSql, inlineInteger, runQuery } from './searchSql.js';
@@ -56,12 +57,17 @@ export const buildEntityPrefixSearch = (kind, { key }, page) => ({
  * Selects `entityId`, `matchedTerm` and `matchRank` of each entity of `kind` that matches `query`.
  * `termSource` holds the FROM and WHERE clauses of the terms that contain the query's key.
  */
-export const selectTermMatches = (kind, query, termSource) =>
-  sql`SELECT entityId, term AS matchedTerm, min(termRank) AS matchRank FROM (
-      SELECT entityId, term, ${buildRankSql(query)} AS termRank ${termSource}
-      UNION ALL SELECT entityId, term, ${inlineInteger(MATCH_RANKS.exact)}
-      FROM searchTerms WHERE kind = ${kind} AND searchKey IN (${join(query.singularKeys)}))
+export const selectTermMatches = (kind, query, termSource) => {
+  const singularKeys = without(query.singularKeys, query.key);
+  const singularMatches =
+    singularKeys.length > 0
+      ? sql`UNION ALL SELECT entityId, term, ${inlineInteger(MATCH_RANKS.exact)}
+        FROM searchTerms WHERE kind = ${kind} AND searchKey IN (${join(singularKeys)})`
+      : empty;
+  return sql`SELECT entityId, term AS matchedTerm, min(termRank) AS matchRank
+    FROM (SELECT entityId, term, ${buildRankSql(query)} AS termRank ${termSource} ${singularMatches})
     GROUP BY entityId`;
+};
 
 /** Selects the entities of `kind` that match a parsed `query`: best rank, then most products. */
 export const selectEntityMatches = (kind, query, termSource) => sql`SELECT ${buildColumnsSql(kind)},

@@ -1,5 +1,7 @@
+import uniq from 'lodash-es/uniq.js';
 import { sqltag as sql } from 'sql-template-tag';
-import { listAnchorStems } from './keywordMatches.js';
+import { canBeAnchor } from './keywordMatches.js';
+import { selectPestKeys } from './matchedUse.js';
 import { resolveKeywords, selectKeywordKinds } from './resolveKeywords.js';
 import { buildPageSql, runUnion } from './searchSql.js';
 import { selectBlockLists } from './substringIndex.js';
@@ -10,6 +12,7 @@ import { selectBlockLists } from './substringIndex.js';
  * @typedef {object} SearchPlan
  * @property {object[]} blockLists - The `BlockList` rows of the query's keys and keywords.
  * @property {object[]} keywords - The result of `resolveKeywords`.
+ * @property {string[]} pestKeys - The keys of the pest names that the query contains whole.
  * @property {string[]} prefixKinds - The kinds whose page is filled by prefix matches. Those rank
  *   first, so no other match is needed.
  */
@@ -26,15 +29,19 @@ const selectFilledPrefix = ({ kind, matches, page: { limit, offset = 0 } }) =>
  *   SELECT of its prefix matches and the page that they would have to fill.
  */
 export const planSearch = async (catalog, query, prefixSearches) => {
+  const anchorStems = query.isNumberPrefix
+    ? []
+    : query.keywords.filter(canBeAnchor).map(({ stem }) => stem);
   const rows = await runUnion(catalog, [
-    ...selectBlockLists([query.key, ...query.singularKeys, ...listAnchorStems(query)]),
-    ...(listAnchorStems(query).length > 0 ? selectKeywordKinds(query) : []),
+    ...selectBlockLists([query.key, ...query.singularKeys, ...anchorStems]),
+    ...(anchorStems.length > 0 ? [...selectKeywordKinds(query), selectPestKeys(query)] : []),
     ...prefixSearches.map(selectFilledPrefix),
   ]);
   const getRows = (subject) => rows.filter((row) => row.subject === subject);
   return {
     blockLists: getRows('blockLists'),
     keywords: resolveKeywords(query, getRows('keywordKinds')),
+    pestKeys: uniq(getRows('pestKeys').map(({ searchKey }) => searchKey)),
     prefixKinds: getRows('prefixKinds').map(({ kind }) => kind),
   };
 };

@@ -1,22 +1,18 @@
-import { empty, raw, sqltag as sql } from 'sql-template-tag';
+import { sqltag as sql } from 'sql-template-tag';
 import { MIN_QUERY_LENGTH, parseSearchQuery } from '../../domain/search/searchQuery.js';
-import { buildKeywordMatch } from './keywordMatches.js';
-import { buildUseColumns, NO_USE_COLUMNS } from './matchedUse.js';
+import { NO_USE_COLUMNS } from './matchedUse.js';
+import { selectByOtherFields } from './otherFieldMatches.js';
 import { planSearch } from './searchPlan.js';
 import {
   buildPrefixRankSql,
   buildPrefixSql,
   buildRankSql,
-  buildRecordLimitSql,
+  buildLeadingRowsSql,
   HAS_USE_TABLE_COLUMN,
+  PRODUCT_ORDER,
   queryProductPage,
 } from './searchSql.js';
 import { buildSubstringSql, canContainKey } from './substringIndex.js';
-
-const SQL_FALSE = raw('0');
-
-/** Stops SQLite from merging a subquery into a join, which would compute its columns repeatedly. */
-const NO_FLATTENING = raw('LIMIT -1');
 
 const selectByNamePrefix = ({ key }) => sql`SELECT sortOrder, ${HAS_USE_TABLE_COLUMN},
     ${buildPrefixRankSql('searchKey', key)} AS matchRank, ${NO_USE_COLUMNS}
@@ -26,42 +22,28 @@ const selectByNumberPrefix = ({ key }, page) => sql`SELECT sortOrder, ${HAS_USE_
     matchRank, ${NO_USE_COLUMNS}
   FROM (SELECT recordId, ${buildPrefixRankSql('registrationKey', key)} AS matchRank
     FROM registrationListings WHERE ${buildPrefixSql('registrationKey', key)}
-    ORDER BY matchRank, listOrder ${buildRecordLimitSql(page)})
+    ORDER BY matchRank, listOrder ${buildLeadingRowsSql(page)})
   CROSS JOIN products USING (recordId)`;
 
-/** Selects the products whose name or number contains the query, or that match its keywords. */
-const selectByAnyField = (query, plan) => {
-  const { key } = query;
-  const { blockLists } = plan;
-  const keywordMatch = buildKeywordMatch(plan);
-  const canMatchNumber = query.isNumberPart && canContainKey(blockLists, 'registration', key);
-  const numberCandidates = canMatchNumber
-    ? sql`UNION ALL SELECT sortOrder FROM products
-      WHERE recordId IN (SELECT id ${buildSubstringSql(blockLists, 'registration', key)})`
-    : empty;
-  const candidates =
-    keywordMatch?.candidates ??
-    sql`SELECT sortOrder ${buildSubstringSql(blockLists, 'product', key)}`;
-  const containsKey = sql`instr(searchKey, ${key})
-    ${canMatchNumber ? sql`OR instr(registrationKey, ${key})` : empty}`;
-  const selectProducts = (columns) => sql`SELECT sortOrder, hasUseTable,
-      ${buildRankSql(query)} AS matchRank, ${columns}
-    FROM products CROSS JOIN records ON records.id = products.recordId
-    WHERE sortOrder IN (${candidates} ${numberCandidates})
-      AND (${containsKey} OR ${keywordMatch?.productCondition ?? SQL_FALSE})`;
+const selectByName = (query, { blockLists }) => sql`SELECT sortOrder, ${HAS_USE_TABLE_COLUMN},
+    ${buildRankSql(query)} AS matchRank, ${NO_USE_COLUMNS}
+  ${buildSubstringSql(blockLists, 'product', query.key)}`;
 
-  const useMatch = keywordMatch?.useMatch;
-  if (!useMatch) return selectProducts(NO_USE_COLUMNS);
-  const columns = sql`recordId, searchKey, ${containsKey} AS containsKey, ${useMatch.productColumns}`;
-  return sql`SELECT sortOrder, hasUseTable, matchRank, ${buildUseColumns(query, useMatch)}
-    FROM (${selectProducts(columns)} ${NO_FLATTENING}) LEFT JOIN uses USING (recordId)
-    WHERE containsKey OR ${useMatch.condition} GROUP BY sortOrder`;
+/** Name matches rank first, so the limit skips the other fields when they fill the page. */
+const selectByAnyField = (query, plan, page) => {
+  const otherMatches = selectByOtherFields(query, plan, page);
+  if (!otherMatches) return selectByName(query, plan);
+  if (!canContainKey(plan.blockLists, 'product', query.key))
+    return sql`SELECT * FROM (${otherMatches})`;
+  const limit = buildLeadingRowsSql(page);
+  return sql`SELECT * FROM (SELECT * FROM (${selectByName(query, plan)} ${PRODUCT_ORDER} ${limit})
+    UNION ALL SELECT * FROM (${otherMatches}) ${limit})`;
 };
 
 const selectMatches = (query, plan, page) => {
   if (query.isNumberPrefix) return selectByNumberPrefix(query, page);
   if (plan.prefixKinds.includes('product')) return selectByNamePrefix(query);
-  return selectByAnyField(query, plan);
+  return selectByAnyField(query, plan, page);
 };
 
 /** Builds the prefix search of products for `planSearch`. */

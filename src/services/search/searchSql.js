@@ -36,18 +36,15 @@ export const buildPrefixRankSql = (columnName, key) => sql`CASE
   WHEN ${raw(columnName)} = ${key} THEN ${inlineInteger(MATCH_RANKS.exact)}
   ELSE ${inlineInteger(MATCH_RANKS.prefix)} END`;
 
-/**
- * Builds the clause that keeps the records that can have a product on `page`. In `listOrder`, the
- * first n products of a list belong to its first n records.
- */
-export const buildRecordLimitSql = ({ limit, offset = 0 }) =>
+/** Builds the clause that keeps the rows up to the end of a page. */
+export const buildLeadingRowsSql = ({ limit, offset = 0 }) =>
   buildPageSql({ limit: offset + limit });
 
 /** The `hasUseTable` column of a row that has a `recordId`, without a join to `records`. */
 export const HAS_USE_TABLE_COLUMN = raw('recordId IN useTableRecords AS hasUseTable');
 
 /** The order of every product list. `sortOrder` is the alphabetical position. */
-const PRODUCT_ORDER = raw('ORDER BY matchRank, hasUseTable DESC, sortOrder');
+export const PRODUCT_ORDER = raw('ORDER BY matchRank, hasUseTable DESC, sortOrder');
 
 /**
  * Returns one page of product summaries. Only the rows of that page are joined to their details.

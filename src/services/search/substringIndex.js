@@ -39,8 +39,7 @@ export const selectBlockLists = (keys) =>
 /** Returns the `BlockList` rows of `keys`. */
 export const findBlockLists = (catalog, keys) => runUnion(catalog, selectBlockLists(keys));
 
-/** Returns the comma-separated ids of the blocks of `kind` that can contain an indexed `key`. */
-export const getBlockIds = (blockLists, kind, key) =>
+const getBlockIds = (blockLists, kind, key) =>
   blockLists.find((list) => list.kind === kind && list.searchKey === key)?.value ?? '';
 
 /** Tells whether any key of `kind` can contain `key`. */

@@ -67,6 +67,26 @@ test.each(['zo', 'forte', 'fungicida bayer', 'rsco-nema'])(
   },
 );
 
+test('a page of any search is that slice of its whole list', async () => {
+  const uses = await catalog.query(`SELECT pestName || ' ' || crops.name AS text
+    FROM uses JOIN crops ON crops.id = cropId WHERE pestName IS NOT NULL`);
+  const texts = fc
+    .tuple(fc.noBias(fc.nat(uses.length - 1)), fc.integer({ min: 3, max: 25 }))
+    .map(([index, length]) => uses[index].text.slice(0, length));
+  const pages = fc.record({ limit: fc.integer({ min: 1, max: 10 }), offset: fc.nat(10) });
+
+  await fc.assert(
+    fc.asyncProperty(texts, pages, async (text, page) => {
+      const expectedProducts = (await findProducts(text)).slice(
+        page.offset,
+        page.offset + page.limit,
+      );
+      expect(await searchProducts(catalog, text, page)).toEqual(expectedProducts);
+    }),
+    { seed: 8, numRuns: 40, examples: [['argem', { limit: 7, offset: 0 }]] },
+  );
+});
+
 describe('registration numbers', () => {
   test('the end of a number finds every product whose number contains it', async () => {
     const products = await catalog.query(`SELECT products.id, registrationKey
@@ -126,6 +146,10 @@ describe('several words', () => {
     const products = await findProducts('cogollero maiz');
     expect(getDistinctValues(products, 'cropId')).toEqual(['maiz']);
     expect(getDistinctValues(products, 'pestId')).toEqual([ARMYWORM_ID]);
+  });
+
+  test('a crop whose name also starts a word of a company is carried too', async () => {
+    expect((await findProducts('olivo'))[0]).toMatchObject({ hasUseTable: 1, cropId: 'olivo' });
   });
 
   test('a crop and a pest of different use rows do not match', async () => {
