@@ -1,9 +1,8 @@
 import { MAIN_PRODUCT_TYPES } from '../../../src/domain/catalog/constants.js';
-import { selectFittingGroups } from './resistanceGroups.js';
+import { isChemicalGroup, selectFittingGroups } from './resistanceGroups.js';
 
 const TYPES_BY_CLASS = { HEDE: 'herbicide', FUNG: 'fungicide', NEMA: 'nematicide' };
 const CLASSES_BY_SCHEME = { HRAC: 'HEDE', FRAC: 'FUNG', IRAC: 'INAC' };
-const MICROBIAL_GROUPS = ['IRAC 11', 'IRAC 31'];
 
 /** Returns the distinct `types` in catalog order. `other` stands only when nothing else does. */
 export const normalizeTypes = (types) => {
@@ -22,9 +21,6 @@ const getIngredientTypes = (ingredient) => {
   const [scheme, otherScheme] = new Set(ingredient.groups.map((group) => group.scheme));
   return scheme && !otherScheme ? getClassTypes(CLASSES_BY_SCHEME[scheme], [ingredient]) : [];
 };
-
-const isChemicalGroup = ({ code, rotationKey }) =>
-  /^\d/.test(code) && !MICROBIAL_GROUPS.includes(rotationKey);
 
 /** Only a numbered chemical group proves a type: oils, microbes and multi-sites have several. */
 const contradictsTypes = (ingredient, types) =>

@@ -3,6 +3,7 @@ import { RESISTANCE_SCHEMES } from '../../../src/domain/catalog/constants.js';
 const NUMBERED_CODE = /^0?([1-9]\d?)([A-Z]?)$/;
 const LETTERED_CODE = /^(BM|M|P|U)0?(\d{1,2})$/;
 const UNCLASSIFIED_CODE = /^(UN[A-Z]?|NC|0)$/;
+const MICROBIAL_GROUPS = ['IRAC 11', 'IRAC 31'];
 
 const SCHEMES_BY_TYPE = {
   herbicide: ['HRAC'],
@@ -41,3 +42,16 @@ export const selectFittingGroups = (ingredient, types) =>
   ingredient.groups.filter(({ scheme }) =>
     types.some((type) => SCHEMES_BY_TYPE[type].includes(scheme)),
   );
+
+/** Tells whether a group is a numbered chemical one, not an oil, a microbe or a multi-site. */
+export const isChemicalGroup = ({ code, rotationKey }) =>
+  /^\d/.test(code) && !MICROBIAL_GROUPS.includes(rotationKey);
+
+/**
+ * Returns the groups that `ingredient` gives a product of `types`: those that fit or else its
+ * chemical groups, because a fungicide in an insecticide mixture still selects for resistance.
+ */
+export const selectProductGroups = (ingredient, types) => {
+  const fittingGroups = selectFittingGroups(ingredient, types);
+  return fittingGroups.length > 0 ? fittingGroups : ingredient.groups.filter(isChemicalGroup);
+};

@@ -3,7 +3,7 @@ import uniqBy from 'lodash-es/uniqBy.js';
 import { toSearchKey } from '../../../src/domain/text.js';
 import { computeShortHash } from '../keys.js';
 import { listIngredients, toCompositionKey } from '../rules/composition.js';
-import { selectFittingGroups } from '../rules/resistanceGroups.js';
+import { selectProductGroups } from '../rules/resistanceGroups.js';
 
 const addPositions = (rows) => rows.map((row, index) => ({ ...row, position: index + 1 }));
 
@@ -35,7 +35,7 @@ const buildIngredientRows = ({ components }) =>
 
 const buildGroupRows = ({ components, types }) =>
   listIngredients(components).flatMap((ingredient) =>
-    selectFittingGroups(ingredient, types).map((group) => ({
+    selectProductGroups(ingredient, types).map((group) => ({
       ingredientId: ingredient.id,
       ...group,
     })),
@@ -93,7 +93,7 @@ const buildRecordRow = (record, restrictedIngredients) => {
     components.every((component) => component.ingredients.length > 0);
   const hasAllGroups =
     isIdentified &&
-    ingredients.every((ingredient) => selectFittingGroups(ingredient, types).length > 0);
+    ingredients.every((ingredient) => selectProductGroups(ingredient, types).length > 0);
 
   return {
     id: record.id,

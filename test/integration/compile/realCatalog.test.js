@@ -72,6 +72,7 @@ describe('known products', () => {
     ['Azimut Act', { ingredientSummary: 'Azoxistrobina + Tebuconazol' }],
     ['Rackso', { id: expect.stringMatching(/^racso-/), hasUseTable: 1 }],
     ['Dominex 5CS', { isUnlisted: 1, toxCategory: 'none' }],
+    ['Cruiser Advance', { groups: ['IRAC 4A', 'FRAC 12', 'FRAC 4', 'FRAC 1'], hasAllGroups: 1 }],
     ['NemaRoot', { registrationNo: 'RSCO-NEMA-0907-X0003-002-005', types: ['nematicide'] }],
     [
       'Faena Fuerte con Transorb 360',

@@ -25,6 +25,8 @@ describe('types and groups', () => {
     ['INAC-9999', '2,4-D', ['herbicide'], ['HRAC 4']],
     ['FUMI-9999', 'FOSFURO DE ALUMINIO', ['other'], ['IRAC 24A']],
     ['MEZC-1699', 'FLUDIOXONIL; TIAMETOXAM', ['fungicide', 'insecticide'], ['FRAC 12', 'IRAC 4A']],
+    ['MEZC-1199', 'IMIDACLOPRID; TEBUCONAZOL', ['insecticide'], ['IRAC 4A', 'FRAC 3']],
+    ['MEZC-1399', 'FLUDIOXONIL; TIAMETOXAM', ['fungicide'], ['FRAC 12', 'IRAC 4A']],
   ])('%s with %s', (prefix, ingredients, types, groups) => {
     const { product } = compileRow({ registration_no: `RSCO-${prefix}-301-009-020`, ingredients });
     expect(product).toMatchObject({ types, groups });
