@@ -1,12 +1,12 @@
 import { INTERVAL_FIELDS } from '../../domain/logbook/intervals.js';
 import { sortByName } from '../../domain/logbook/sortByName.js';
 
-const ENTRY_COLUMNS = `id, clientId, siteId, date, endTime, treatmentKind, tradeName,
+const ENTRY_COLUMNS = `id, clientId, siteId, date, endTime, treatmentKind, cropId, tradeName,
   ${INTERVAL_FIELDS.join(', ')}`;
 
 /** Selects the sites, plus one row with a null `siteId` per client that has entries without a site. */
 const buildSitesSql = (clientFilter) => `SELECT allSites.*, clients.name AS clientName,
-    latest.date AS lastEntryDate, latest.treatmentKind
+    latest.date AS lastEntryDate, latest.treatmentKind, latest.cropId
   FROM (
     SELECT clientId, id AS siteId, name, areaHa FROM sites
     UNION ALL SELECT id, NULL, NULL, NULL FROM clients

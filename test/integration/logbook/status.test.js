@@ -11,6 +11,7 @@ import {
 import { TREATMENT_KINDS } from '../../../src/domain/logbook/constants.js';
 import { INTERVAL_FIELDS } from '../../../src/domain/logbook/intervals.js';
 import { buildSiteStatuses, getSiteStatus } from '../../../src/domain/logbook/siteStatus.js';
+import pigIntervalsMigration from '../../../src/models/migrations/004-pig-intervals.js';
 import { loadEntryFormValues } from '../../../src/services/logbook/entryFormData.js';
 import { getStatusRows } from '../../../src/services/logbook/statusRows.js';
 import {
@@ -239,6 +240,43 @@ describe('status rules', () => {
   test('a milk prohibition never ends', async () => {
     const summary = await summarizeEntries(YEARS_LATER, CATTLE_COLUMNS);
     expect(summary).toEqual({ meatWithdrawalDays: 'clear', milkWithdrawalDays: 'permanent' });
+  });
+
+  describe('without a milk withdrawal', () => {
+    const cattle = { ...CATTLE_COLUMNS, milkWithdrawalDays: null, date: '2027-01-01' };
+    const pigs = { ...cattle, cropId: 'porcinos-en-engorda', date: '2027-01-02' };
+
+    test('pigs account only for meat', async () => {
+      expect(await summarizeEntries(YEARS_LATER, pigs)).toEqual({ meatWithdrawalDays: 'clear' });
+    });
+
+    test('milk stays unknown for any other animal that shares a site with pigs', async () => {
+      const createArbitrary = (...cropIds) =>
+        fc
+          .record({
+            cropId: fc.constantFrom(...cropIds),
+            date: fc.constantFrom('2027-01-01', '2027-01-02'),
+            meatWithdrawalDays: fc.constantFrom(null, '28', 'never'),
+          })
+          .map((columns) => ({ ...cattle, ...columns }));
+      const property = fc.asyncProperty(
+        createArbitrary(null, 'bovinos', 'bovinos-de-engorda', 'caprinos', 'ovinos'),
+        fc.array(createArbitrary(pigs.cropId), { maxLength: 3 }),
+        async (otherEntry, pigEntries) => {
+          const summary = await summarizeEntries(NOW, otherEntry, ...pigEntries);
+          expect(summary.milkWithdrawalDays).toBe('unknown');
+        },
+      );
+      await fc.assert(property, { seed: 20270105, numRuns: 60 });
+    });
+
+    test('a migrated pig entry does not hide the unknown milk of cattle', async () => {
+      await storeEntries([cattle, pigs]);
+      await context.userDb.execute("UPDATE logEntries SET undatedIntervals = 'milkWithdrawalDays'");
+      await context.userDb.execute(pigIntervalsMigration[0]);
+      const [site] = await loadStatuses(parseLocal(YEARS_LATER));
+      expect(summarizeSite(site).milkWithdrawalDays).toBe('unknown');
+    });
   });
 
   test('entries without a site have their own status, ahead of a clear site', async () => {
