@@ -1,5 +1,6 @@
 import { shiftLocalDate } from '../dates.js';
 import {
+  FIELDS_AFTER_REENTRY,
   INTERVAL_FIELDS,
   isNumericInterval,
   listPermanentFields,
@@ -28,9 +29,14 @@ const getRestrictedUntil = (entry) => {
  *   interval has ended, and a grouping key of the unknown and permanent intervals.
  */
 export const deriveEntryColumns = (entry) => {
+  const unknownFields = listUnknownFields(entry);
+  const dependentFields = unknownFields.includes('reentryHours')
+    ? FIELDS_AFTER_REENTRY.filter((field) => entry[field])
+    : [];
   const undatedKeys = [
-    ...listUnknownFields(entry),
+    ...unknownFields,
     ...listPermanentFields(entry).map((field) => `${field}:never`),
+    ...dependentFields.map((field) => `${field}:afterReentry`),
   ];
   return {
     restrictedUntil: getRestrictedUntil(entry),

@@ -20,6 +20,9 @@ const REQUIRED_FIELDS = {
   premises: ['reentryHours'],
 };
 
+/** Harvest and grazing need access to the site, so neither can start before re-entry. */
+export const FIELDS_AFTER_REENTRY = ['preHarvestDays', 'grazingDays'];
+
 /** Catalog animals that are never milked. Any other animal, or a typed one, may be. */
 const NON_DAIRY_CROP_IDS = ['porcinos-en-engorda'];
 

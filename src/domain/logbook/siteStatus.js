@@ -4,6 +4,7 @@ import orderBy from 'lodash-es/orderBy.js';
 import sumBy from 'lodash-es/sumBy.js';
 import { INTERVAL_NEVER } from '../catalog/constants.js';
 import {
+  FIELDS_AFTER_REENTRY,
   getIntervalEnd,
   hasIntervalField,
   INTERVAL_FIELDS,
@@ -20,9 +21,6 @@ import {
  * @property {Date} [endsAt] - The latest known end, when `running`.
  * @property {string} [tradeName] - The product that sets a `permanent` or `running` state.
  */
-
-/** Harvest and grazing need access to the site, so neither can start before re-entry. */
-const FIELDS_AFTER_REENTRY = ['preHarvestDays', 'grazingDays'];
 
 const findLatestEnd = (entries, field) => {
   const ends = entries

@@ -4,7 +4,7 @@ import { deriveEntryColumns } from '../../domain/logbook/derivedColumns.js';
 import { INTERVAL_FIELDS, listUnknownFields } from '../../domain/logbook/intervals.js';
 import { updateRow } from './saveRow.js';
 
-const COLUMN_NAMES = ['id', 'date', 'treatmentKind', ...INTERVAL_FIELDS];
+const COLUMN_NAMES = ['id', 'date', 'treatmentKind', 'cropId', ...INTERVAL_FIELDS];
 
 const SIMILAR_SQL = `SELECT ${COLUMN_NAMES.map((name) => `other.${name} AS ${name}`).join(', ')}
   FROM logEntries AS entry
