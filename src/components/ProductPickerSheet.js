@@ -33,7 +33,11 @@ const ProductList = ({ onSelect, onClose, ...listProps }) => {
   const [query, setQuery] = useState('');
   const suggestedProducts = useSuggestedProducts();
   const { query: matchesQuery, loadNextPage } = useProductSearch(query);
-  const isSearching = isSearchable(query);
+  // The list changes mode only with its data, or "No matches" would flash before the first ones.
+  const [isSearching, setIsSearching] = useState(false);
+  if (!matchesQuery.isPlaceholderData && isSearching !== isSearchable(query)) {
+    setIsSearching(!isSearching);
+  }
   const showsSuggestions = !isSearching && suggestedProducts.length > 0;
 
   const renderProduct = useCallback(

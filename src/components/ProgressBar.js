@@ -21,7 +21,7 @@ const ProgressBar = ({ percent, label }) => {
 
 const createStyles = (theme) => ({
   track: { height: 8, borderRadius: 4, overflow: 'hidden', backgroundColor: theme.colors.header },
-  fill: { height: '100%', backgroundColor: theme.colors.action },
+  fill: { minWidth: 8, height: '100%', backgroundColor: theme.colors.action },
 });
 
 export default ProgressBar;

@@ -7,20 +7,19 @@ const Screen = ({ children, footer, testID }) => {
   return (
     <KeyboardAvoidingView behavior='padding' style={styles.screen} testID={testID}>
       <View style={styles.screen}>{children}</View>
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && (
+        <View style={styles.footer}>
+          <View style={styles.footerContent}>{footer}</View>
+        </View>
+      )}
     </KeyboardAvoidingView>
   );
 };
 
 const createStyles = (theme) => ({
   screen: { flex: 1 },
-  footer: {
-    gap: 8,
-    paddingHorizontal: theme.gutter,
-    paddingVertical: 10,
-    borderTopWidth: 1,
-    borderTopColor: theme.colors.divider,
-  },
+  footer: { borderTopWidth: 1, borderTopColor: theme.colors.divider },
+  footerContent: { ...theme.column, gap: 8, paddingVertical: 10 },
 });
 
 export default Screen;

@@ -16,15 +16,7 @@ const ScrollBody = ({ isFullWidth = false, ...scrollViewProps }) => {
 
 const createStyles = (theme) => ({
   fullWidth: { paddingBottom: 24 },
-  padded: {
-    width: '100%',
-    maxWidth: 680,
-    alignSelf: 'center',
-    gap: 16,
-    paddingHorizontal: theme.gutter,
-    paddingTop: 16,
-    paddingBottom: 28,
-  },
+  padded: { ...theme.column, gap: 16, paddingTop: 16, paddingBottom: 28 },
 });
 
 export default ScrollBody;

@@ -14,11 +14,15 @@ const fonts = {
   bold: 'DMSans-Bold',
 };
 
+const GUTTER = 20;
+
 const baseTheme = {
   fonts,
   toxColors: TOX_COLORS,
   radius: 6,
-  gutter: 20,
+  gutter: GUTTER,
+  /** The padded content column, narrower than a tablet's screen. */
+  column: { width: '100%', maxWidth: 680, alignSelf: 'center', paddingHorizontal: GUTTER },
   touchSize: 48,
   typography: {
     display: { fontFamily: fonts.bold, fontSize: 26, lineHeight: 32 },

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Icon from '../../components/Icon.js';
 import Touchable from '../../components/Touchable.js';
@@ -8,18 +8,23 @@ import { useStyles } from '../../hooks/useTheme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { TYPE_ICONS } from './typeIcons.js';
 
+/** Below this window width, at the default text size, the longest names do not fit three to a row. */
+const MIN_THREE_COLUMN_WIDTH = 315;
+
 /** The six product types, three to a row, or two when the text is large. */
 const TypeChips = () => {
   const styles = useStyles(createStyles);
   const { t } = useTranslation();
   const { openEntity } = useCatalogNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_THREE_COLUMN_WIDTH;
   return (
     <View style={styles.grid}>
       {MAIN_PRODUCT_TYPES.map((type) => (
         <Touchable
           key={type}
           onPress={() => openEntity({ kind: 'type', id: type })}
-          style={styles.chip}
+          style={[styles.chip, isNarrow && styles.wideChip]}
           testID='TypeChip'
         >
           <Icon icon={TYPE_ICONS[type]} color='action' size={26} />
@@ -43,6 +48,7 @@ const createStyles = (theme) => ({
     borderRadius: theme.radius,
     backgroundColor: theme.colors.card,
   },
+  wideChip: { minWidth: '48%' },
 });
 
 export default TypeChips;

@@ -4,7 +4,12 @@ import { View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Icon from '../../components/Icon.js';
 import ToxicBand from '../../components/ToxicBand.js';
-import { formatComposition, formatTypes, joinParts } from '../../domain/product/formatProduct.js';
+import {
+  formatComposition,
+  formatScopes,
+  formatTypes,
+  joinParts,
+} from '../../domain/product/formatProduct.js';
 import { listNotices } from '../../domain/product/notices.js';
 import { formatGroups } from '../../domain/resistance.js';
 import { useStyles } from '../../hooks/useTheme.js';
@@ -21,6 +26,7 @@ const ProductHeading = ({ product }) => {
   const styles = useStyles(createStyles);
   const translator = useTranslation();
   const isCompositionLong = product.ingredients.length > MAX_WHOLE_INGREDIENT_COUNT;
+  const isVeterinary = product.types.includes('other') && product.scopes.includes('livestock');
   const notices = listNotices(translator, product);
 
   return (
@@ -28,7 +34,7 @@ const ProductHeading = ({ product }) => {
       <View style={styles.identity}>
         <AppText variant='label' font='bold' color='muted'>
           {joinParts([
-            formatTypes(translator, product),
+            isVeterinary ? formatScopes(translator, product) : formatTypes(translator, product),
             product.hasAllGroups && formatGroups(product.groups),
           ])}
         </AppText>

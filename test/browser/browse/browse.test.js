@@ -40,6 +40,21 @@ test('the search box narrows the selected segment', async () => {
   expect(await waitForText(getEntryRows(page), 'frugiperda')).toContain('Gusano cogollero');
 });
 
+test('another segment starts at the top of a scrolled list', async () => {
+  const page = await openApp('/browse');
+  await getEntryRows(page).first().hover();
+  await page.mouse.wheel(0, 600);
+  await waitForText(getEntryRows(page), 'Azalea');
+  await page.getByRole('tab', { name: 'Ingrediente' }).click();
+  const firstRow = getEntryRows(page).filter({ hasText: '1,3-' }).first();
+  const listBox = await getVisible(page, 'EntryList').boundingBox();
+  await page.waitForFunction(
+    (list) => list.scrollTop === 0,
+    await getVisible(page, 'EntryList').elementHandle(),
+  );
+  expect((await firstRow.boundingBox()).y).toBeGreaterThan(listBox.y);
+});
+
 test('an open product list is titled in the newly selected language', async () => {
   const page = await openApp('/browse');
   await getEntryRows(page).filter({ hasText: 'Aguacate' }).click();

@@ -1,0 +1,49 @@
+import { searchProducts } from '../../../src/services/search/searchProducts.js';
+import { getVisible, openApp, waitForText } from '../../support/browserApp.js';
+import { addClient } from '../../support/logbookActions.js';
+import { createTestContext } from '../../support/testContext.js';
+
+const findMatch = async (text, offset) => {
+  const { catalog } = await createTestContext();
+  const [product] = await searchProducts(catalog, text, { limit: 1, offset });
+  return product;
+};
+
+const openProductPicker = async () => {
+  const page = await openApp('/calculator');
+  await getVisible(page, 'CalculatorProductField').click();
+  return page;
+};
+
+test('the rows below the first ones follow the query too', async () => {
+  const { registrationNo } = await findMatch('mancozeb', 5);
+  const page = await openProductPicker();
+  await getVisible(page, 'SheetSearchInput').fill('glifosato');
+  await waitForText(getVisible(page, 'ProductRow'), 'Glifosato');
+  await getVisible(page, 'SheetSearchInput').fill('mancozeb');
+  await waitForText(getVisible(page, 'ProductRow'), registrationNo);
+  expect(await getVisible(page, 'ProductPickerSheet').innerText()).not.toContain('Glifosato');
+});
+
+test('scrolling the product picker loads its next page', async () => {
+  const { registrationNo } = await findMatch('mancozeb', 45);
+  const page = await openProductPicker();
+  await getVisible(page, 'SheetSearchInput').fill('mancozeb');
+  await getVisible(page, 'ProductRow').first().hover();
+  const row = getVisible(page, 'ProductRow').filter({ hasText: registrationNo }).first();
+  while (!(await row.isVisible())) await page.mouse.wheel(0, 300);
+  expect(await row.innerText()).toMatch(/mancozeb/i);
+});
+
+test.each([
+  ['chile', 0],
+  ['chil', 1],
+])('the crop picker offers %s as typed text %i times', async (text, expectedCount) => {
+  const page = await openApp('/logbook');
+  await addClient(page, 'Rancho Norte');
+  await getVisible(page, 'AddEntryButton').click();
+  await getVisible(page, 'CropField').click();
+  await getVisible(page, 'SheetSearchInput').fill(text);
+  await waitForText(getVisible(page, 'CropRow'), 'Chile');
+  expect(await getVisible(page, 'UseTypedTextButton').count()).toBe(expectedCount);
+});
