@@ -10,6 +10,8 @@ import { formatToxicity } from './formatToxicity.js';
 const NEWLINE = '\r\n';
 /** Papa Parse's default pattern misses a formula that contains a line break or follows a space. */
 const FORMULA_PATTERN = /^(\s*[=+\-@]|[\t\r])/;
+/** Text that certainly needs no escaping, such as a date or a number. Papa Parse is slow to call. */
+const PLAIN_TEXT_PATTERN = /^\w[\w.:/-]*$/;
 
 /** A numeric interval stays a number. An interval that does not apply to the entry is blank. */
 const formatIntervalCell = (entry, field, t) => {
@@ -66,26 +68,34 @@ const createColumns = (t) => {
   ];
 };
 
-/** Most values repeat from entry to entry, so Papa Parse escapes each distinct one only once. */
-const serializeRecords = (records) => {
-  const cellsByValue = new Map();
-  const serializeCell = (value) => {
-    let cell = cellsByValue.get(value);
-    if (cell === undefined) {
-      cell = Papa.unparse([[value]], { escapeFormulae: FORMULA_PATTERN });
-      cellsByValue.set(value, cell);
-    }
-    return cell;
-  };
-  return records.map((record) => record.map(serializeCell).join(',') + NEWLINE).join('');
-};
+const escapeCell = (text) =>
+  PLAIN_TEXT_PATTERN.test(text)
+    ? text
+    : Papa.unparse([[text]], { escapeFormulae: FORMULA_PATTERN });
 
 /** Returns the start of the CSV file: the byte order mark and the translated header record. */
-export const buildCsvHeader = (t) =>
-  Papa.BYTE_ORDER_MARK + serializeRecords([createColumns(t).map(([headerKey]) => t(headerKey))]);
+export const buildCsvHeader = (t) => {
+  const cells = createColumns(t).map(([headerKey]) => escapeCell(t(headerKey)));
+  return Papa.BYTE_ORDER_MARK + cells.join(',') + NEWLINE;
+};
 
 /** Returns one CSV record for each of `entries`: stored rows with `clientName` and `siteName`. */
 export const buildCsvRecords = (entries, t) => {
   const cellGetters = createColumns(t).map(([, getCell]) => getCell);
-  return serializeRecords(entries.map((entry) => cellGetters.map((getCell) => getCell(entry))));
+  // Most values repeat from entry to entry, so each distinct one is escaped only once.
+  const cellsByText = new Map();
+  const getEscapedCell = (text) => {
+    let cell = cellsByText.get(text);
+    if (cell === undefined) {
+      cell = escapeCell(text);
+      cellsByText.set(text, cell);
+    }
+    return cell;
+  };
+  const buildRecord = (entry) =>
+    cellGetters.map((getCell) => {
+      const text = getCell(entry);
+      return text ? getEscapedCell(text) : '';
+    });
+  return entries.map((entry) => buildRecord(entry).join(',') + NEWLINE).join('');
 };

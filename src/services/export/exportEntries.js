@@ -1,4 +1,7 @@
 import chunk from 'lodash-es/chunk.js';
+import mapValues from 'lodash-es/mapValues.js';
+import { ENTRY_FORM_COLUMNS } from '../../domain/logbook/rowSchemas.js';
+import { queryTextRows } from '../database/queryTextRows.js';
 import { buildPlaceholders, MAX_SQL_VARIABLES } from '../database/sql.js';
 
 /**
@@ -8,12 +11,11 @@ import { buildPlaceholders, MAX_SQL_VARIABLES } from '../database/sql.js';
  * @property {string} endDate
  */
 
-const ENTRY_COLUMNS_SQL = `date, endTime, siteId, treatmentKind, cropId, cropText, variety, pestText,
-  productId, tradeName, registrationNo, ingredients, resistanceGroups, toxCategory, toxPublished,
-  lotNumber, dose, doseUnit, treatedQuantity, treatedUnit, liveWeightKg, totalProduct, totalUnit,
-  waterL, reentryHours, preHarvestDays, preHarvestText, grazingDays, meatWithdrawalDays,
-  milkWithdrawalDays, withdrawalText, method, equipment, weather, applicator, authorizedBy,
-  logEntries.notes AS notes`;
+const ENTRY_COLUMNS = {
+  ...mapValues(ENTRY_FORM_COLUMNS, (_schema, columnName) => `logEntries.${columnName}`),
+  clientName: 'clients.name',
+  siteName: 'sites.name',
+};
 const FILTER_SQL = 'FROM logEntries WHERE clientId = ? AND date BETWEEN ? AND ?';
 /** An entry without `endTime` counts from the end of its day. */
 const ORDER_SQL =
@@ -49,9 +51,10 @@ export const readEntryBatches = (userDb, filter, onBatch) =>
       toFilterParams(filter),
     );
     for (const batchRows of chunk(rows, MAX_SQL_VARIABLES)) {
-      const entries = await transaction.query(
-        `SELECT ${ENTRY_COLUMNS_SQL}, clients.name AS clientName, sites.name AS siteName
-          FROM logEntries
+      const entries = await queryTextRows(
+        transaction,
+        ENTRY_COLUMNS,
+        `FROM logEntries
           CROSS JOIN clients ON clients.id = logEntries.clientId
           LEFT JOIN sites ON sites.id = logEntries.siteId
           WHERE logEntries.rowid IN (${buildPlaceholders(batchRows.length)}) ${ORDER_SQL}`,

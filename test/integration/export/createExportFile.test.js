@@ -74,6 +74,10 @@ describe('CSV', () => {
     ).toEqual(notes);
   });
 
+  test.each(['a\u001fb', '100%s', 'ñ\t"🌽"\n,'])('keeps the note %j', async (notes) => {
+    expect(await exportColumn([{ notes }, {}], 'Notas')).toEqual([notes, '']);
+  });
+
   test('a second export replaces the first file', async () => {
     const context = await createLogbookContext([{}]);
     const firstText = fs.readFileSync((await exportJanuary(context, 'csv')).path, 'utf8');
