@@ -1,6 +1,7 @@
 import { openCatalogStore } from './catalog/catalogStore.js';
 import { openSettingsStore } from './database/settingsStore.js';
 import { createUserStore } from './database/userStore.js';
+import { replaceCatalogAndRecordChanges } from './update/favouriteChanges.js';
 
 /**
  * Opens the app's stores. The result is the `context` that services receive: the platform services
@@ -11,8 +12,11 @@ export const createAppContext = async (services) => {
   const settings = await openSettingsStore(sqlite);
   try {
     const bundledVersion = appInfo.bundledCatalogVersion;
-    const catalog = await openCatalogStore({ sqlite, settings, bundledVersion });
-    return { ...services, settings, catalog, userDb: createUserStore(services) };
+    const userDb = createUserStore(services);
+    const upgradeCatalog = (storedCatalog) =>
+      replaceCatalogAndRecordChanges({ settings, userDb, catalog: storedCatalog }, bundledVersion);
+    const catalog = await openCatalogStore({ sqlite, settings, bundledVersion, upgradeCatalog });
+    return { ...services, settings, catalog, userDb };
   } catch (error) {
     await settings.close();
     throw error;

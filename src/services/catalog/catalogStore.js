@@ -47,8 +47,10 @@ const runRead = async ({ database, pendingReads }, callback) => {
 /**
  * Opens the higher of the stored and the bundled catalog, and restores a damaged one from the
  * bundle. The store has `query` and `queryOne` for single statements, and `read` for several.
+ * @param {object} options - `upgradeCatalog(storedCatalog)` runs when the bundled catalog is newer
+ *   than the stored one. It can `read` the stored one, and calls its `replace` to switch.
  */
-export const openCatalogStore = async ({ sqlite, settings, bundledVersion }) => {
+export const openCatalogStore = async ({ sqlite, settings, bundledVersion, upgradeCatalog }) => {
   const runExclusive = createMutex();
   const switchListeners = new Set();
   let active = null;
@@ -81,6 +83,22 @@ export const openCatalogStore = async ({ sqlite, settings, bundledVersion }) => 
     switchListeners.forEach((listener) => listener());
   };
 
+  const upgradeStoredCatalog = async (stored) => {
+    active = stored;
+    try {
+      await upgradeCatalog({
+        read: (callback) => runRead(stored, callback),
+        getVersion: () => stored.version,
+        replace: (inspect) => switchCatalog(sqlite.openBundledCatalog, inspect),
+      });
+      return true;
+    } catch {
+      // The stored file may be damaged, or two may not fit. The bundled one then opens alone.
+      active = null;
+      return false;
+    }
+  };
+
   const openInitialCatalog = async () => {
     const fileName = settings.get(ACTIVE_FILE_KEY);
     const stored = fileName && (await openCatalogFile(fileName, sqlite.openDatabase).catch(noop));
@@ -89,6 +107,7 @@ export const openCatalogStore = async ({ sqlite, settings, bundledVersion }) => 
       await sqlite.deleteDatabase(getOtherFileName(fileName)).catch(noop);
       return;
     }
+    if (stored?.version < bundledVersion && (await upgradeStoredCatalog(stored))) return;
     await stored?.database.close();
     for (const name of CATALOG_FILE_NAMES) await sqlite.deleteDatabase(name);
     await switchCatalog(sqlite.openBundledCatalog);

@@ -24,7 +24,7 @@ const mergeEntries = (productEntries) => {
 };
 
 /** Returns the favourites, each with its `facts` in the active catalog. */
-export const snapshotFavourites = async ({ userDb, catalog }) => {
+const snapshotFavourites = async ({ userDb, catalog }) => {
   const favourites = await userDb
     .query('SELECT productId, tradeName FROM favourites ORDER BY tradeName')
     .catch((error) => {
@@ -40,7 +40,7 @@ export const snapshotFavourites = async ({ userDb, catalog }) => {
 };
 
 /** Stores how `snapshot` differs in `newDatabase`, which holds the catalog of `version`. */
-export const recordFavouriteChanges = async (context, snapshot, newDatabase, version) => {
+const recordFavouriteChanges = async (context, snapshot, newDatabase, version) => {
   const productIds = snapshot.map((favourite) => favourite.productId);
   const newFactsById = await readProductFacts(newDatabase, productIds);
   const newEntries = snapshot
@@ -50,6 +50,18 @@ export const recordFavouriteChanges = async (context, snapshot, newDatabase, ver
     })
     .filter((entry) => entry.changes.length > 0);
   await context.settings.set(ENTRIES_KEY, [...getActiveEntries(context), ...newEntries]);
+};
+
+/**
+ * Runs `context.catalog.replace(populate)` for the catalog of `version`, and records which
+ * favourites it changes. `populate` is omitted for the bundled catalog, which is already filled.
+ */
+export const replaceCatalogAndRecordChanges = async (context, version, populate) => {
+  const snapshot = await snapshotFavourites(context);
+  await context.catalog.replace(async (database) => {
+    await populate?.(database);
+    await recordFavouriteChanges(context, snapshot, database, version);
+  });
 };
 
 /** Returns one `{productId, tradeName, changes}` per favourite changed since the last dismissal. */

@@ -1,6 +1,6 @@
 import { loadCatalog } from '../catalog/loadCatalog.js';
 import { createTimeSlicer } from '../createTimeSlicer.js';
-import { recordFavouriteChanges, snapshotFavourites } from './favouriteChanges.js';
+import { replaceCatalogAndRecordChanges } from './favouriteChanges.js';
 
 /**
  * Makes `newCatalog` the active catalog, and records which favourites it changes.
@@ -8,14 +8,11 @@ import { recordFavouriteChanges, snapshotFavourites } from './favouriteChanges.j
  * @param {object} newCatalog - The result of `parsePayload`.
  * @param {(fraction: number) => void} onProgress - Receives the fraction of rows inserted.
  */
-export const installCatalog = async (context, newCatalog, onProgress) => {
-  const snapshot = await snapshotFavourites(context);
-  const yieldIfDue = createTimeSlicer();
-  await context.catalog.replace(async (database) => {
-    await loadCatalog(database, newCatalog, (fraction) => {
+export const installCatalog = (context, newCatalog, onProgress) =>
+  replaceCatalogAndRecordChanges(context, newCatalog.version, (database) => {
+    const yieldIfDue = createTimeSlicer();
+    return loadCatalog(database, newCatalog, (fraction) => {
       onProgress(fraction);
       return yieldIfDue();
     });
-    await recordFavouriteChanges(context, snapshot, database, newCatalog.version);
   });
-};

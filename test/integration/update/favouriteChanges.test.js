@@ -1,10 +1,13 @@
+import path from 'node:path';
 import noop from 'lodash-es/noop.js';
+import { writeCatalogDatabase } from '../../../catalog/writeSnapshot.js';
 import {
   dismissFavouriteChanges,
   getFavouriteChanges,
 } from '../../../src/services/update/favouriteChanges.js';
 import { installCatalog } from '../../../src/services/update/installCatalog.js';
 import { buildSmallCatalog, editFirstRow } from '../../support/smallCatalog.js';
+import { corruptTable } from '../../support/sqliteFaults.js';
 import { createTestContext } from '../../support/testContext.js';
 import { buildFavourite, insertUserData } from '../../support/userData.js';
 
@@ -85,4 +88,28 @@ test('a dismissed withdrawal is not reported by the next update', async () => {
   await dismissFavouriteChanges(context);
   await installEdit(withdrawFavourite);
   expect(listChanges()).toEqual([]);
+});
+
+describe('an app upgrade whose bundled catalog lowers a dose', () => {
+  const BUNDLED_VERSION = 100;
+
+  const launchUpgradedApp = async () => {
+    const { directory } = context;
+    const bundledCatalogPath = path.join(directory, 'bundle.db');
+    await writeCatalogDatabase(bundledCatalogPath, buildSmallCatalog(BUNDLED_VERSION, lowerDose));
+    context = await createTestContext({ directory, bundledCatalogPath });
+  };
+
+  beforeEach(() => context.close());
+
+  test('reports it', async () => {
+    await launchUpgradedApp();
+    expect(listChanges()).toEqual(['uses']);
+  });
+
+  test('opens although the stored catalog is damaged', async () => {
+    corruptTable(path.join(context.directory, 'catalog-b.db'), 'uses');
+    await launchUpgradedApp();
+    expect(context.catalog.getVersion()).toBe(BUNDLED_VERSION);
+  });
 });
