@@ -1,3 +1,4 @@
+const KEY_KINDS = ['product', 'registration', 'crop', 'pest', 'ingredient', 'company'];
 const KEYS_PER_BLOCK = 16;
 
 /** An inverted index: one row for each word of each search term, and one for its whole key. */
@@ -32,10 +33,16 @@ const ENTITY_WORD_STATEMENTS = [
   FROM termWords GROUP BY entityId, kind`,
 ];
 
+const buildTrigramInsert = (kind) => `INSERT INTO searchTrigrams
+  SELECT substr(searchKey, position, 3) AS trigram, '${kind}', group_concat(DISTINCT blockId)
+  FROM searchBlocks CROSS JOIN sortedKeys USING (keyKind) CROSS JOIN keyPositions
+  WHERE keyKind = '${kind}' AND searchKey BETWEEN firstKey AND lastKey
+    AND position <= length(searchKey) - 2
+  GROUP BY trigram`;
+
 /**
- * A trigram index of every searchable key. A block is a range of consecutive keys of one kind:
- * `product`, `registration` or a kind of search term. Listing blocks instead of keys halves the
- * index. `blockIds` is a comma-separated list.
+ * A trigram index of every searchable key. A block is a range of consecutive keys of one kind.
+ * Listing blocks instead of keys halves the index. `blockIds` is a comma-separated list.
  */
 const TRIGRAM_STATEMENTS = [
   `CREATE TABLE sortedKeys AS
@@ -66,11 +73,7 @@ const TRIGRAM_STATEMENTS = [
     UNION ALL SELECT position - 1 FROM positions WHERE position > 1
   )
   SELECT position FROM positions`,
-  `INSERT INTO searchTrigrams
-  SELECT substr(searchKey, position, 3) AS trigram, keyKind, group_concat(DISTINCT blockId)
-  FROM searchBlocks CROSS JOIN sortedKeys USING (keyKind) CROSS JOIN keyPositions
-  WHERE searchKey BETWEEN firstKey AND lastKey AND position <= length(searchKey) - 2
-  GROUP BY trigram, keyKind`,
+  ...KEY_KINDS.map(buildTrigramInsert),
   'DROP TABLE keyPositions',
   'DROP TABLE sortedKeys',
 ];

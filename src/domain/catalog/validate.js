@@ -35,9 +35,10 @@ const findRowProblem = (row, columns) => {
 const createDuplicateFinder = (keyNames, columnNames) => {
   const keyIndexes = keyNames.map((name) => columnNames.indexOf(name));
   const seenKeys = new Set();
+  const serializeKey = (row) => JSON.stringify(keyIndexes.map((index) => row[index]));
   return (row) => {
-    const key = JSON.stringify(keyIndexes.map((index) => row[index]));
-    if (seenKeys.has(key)) return `duplicate (${keyNames.join(', ')}) ${key}`;
+    const key = keyIndexes.length === 1 ? row[keyIndexes[0]] : serializeKey(row);
+    if (seenKeys.has(key)) return `duplicate (${keyNames.join(', ')}) ${serializeKey(row)}`;
     seenKeys.add(key);
     return null;
   };

@@ -92,16 +92,21 @@ export const selectProhibitions = (searchKeys) => sql`SELECT 'prohibition' AS ki
 export const selectEntities = (kind, condition) => sql`SELECT ${buildColumnsSql(kind)}
   FROM ${raw(ENTITY_TABLES[kind].tableName)} WHERE ${condition}`;
 
+/** `sortKey` is that of the Spanish name, so only English names are sorted here. */
+const listEntities = async (catalog, kind, language) => {
+  const select = selectEntities(kind, sql`productCount > 0`);
+  return language === 'en' && ENTITY_TABLES[kind].columnNames.includes('nameEn')
+    ? sortByLocalizedName(await runQuery(catalog, select), language)
+    : runQuery(catalog, sql`${select} ORDER BY sortKey, id`);
+};
+
 /**
  * Returns the entities of `kind` that have products and match `text`, best first. Blank text
  * gives all of them, in the alphabetical order of their names in `language`.
  * @returns {Promise<Entity[]>}
  */
 export const searchEntities = async (catalog, { kind, text = '', language }) => {
-  if (text.trim() === '') {
-    const entities = await runQuery(catalog, selectEntities(kind, sql`productCount > 0`));
-    return sortByLocalizedName(entities, language);
-  }
+  if (text.trim() === '') return listEntities(catalog, kind, language);
   const query = parseSearchQuery(text);
   if (query.key === '') return [];
   const blockLists = await findBlockLists(catalog, [query.key]);
