@@ -10,15 +10,14 @@ import {
 import { listProductTypes } from './productTypes.js';
 import {
   buildEntityPrefixSearch,
-  buildTermPrefixSql,
   ENTITY_KINDS,
   selectEntityMatches,
   selectProhibitions,
 } from './searchEntities.js';
 import { planSearch } from './searchPlan.js';
 import { buildProductPrefixSearch, findProducts } from './searchProducts.js';
-import { buildPageSql, runUnion } from './searchSql.js';
-import { buildSubstringSql, canContainKey } from './substringIndex.js';
+import { runUnion } from './searchSql.js';
+import { canContainKey } from './substringIndex.js';
 
 /** Up to this key length, so many terms contain the key that prefix matches are tried first. */
 const MAX_SHORT_KEY_LENGTH = 3;
@@ -40,16 +39,12 @@ const listPrefixSearches = (query) => [
 ];
 
 /** Finds the entities and the prohibitions in one statement. */
-const findEntities = (catalog, query, { blockLists, prefixKinds }) => {
+const findEntities = (catalog, query, plan) => {
   const canMatch = (kind) =>
-    [query.key, ...query.singularKeys].some((key) => canContainKey(blockLists, kind, key));
-  const groupSelects = ENTITY_KINDS.filter(canMatch).map((kind) => {
-    const termSource = prefixKinds.includes(kind)
-      ? buildTermPrefixSql(kind, query.key)
-      : buildSubstringSql(blockLists, kind, query.key);
-    const matches = selectEntityMatches(kind, query, termSource);
-    return sql`SELECT * FROM (${matches} ${buildPageSql(getGroupPage(kind))})`;
-  });
+    [query.key, ...query.singularKeys].some((key) => canContainKey(plan.blockLists, kind, key));
+  const groupSelects = ENTITY_KINDS.filter(canMatch).map(
+    (kind) => sql`SELECT * FROM (${selectEntityMatches(kind, query, plan, getGroupPage(kind))})`,
+  );
   return runUnion(catalog, [...groupSelects, selectProhibitions(query.phraseKeys)]);
 };
 

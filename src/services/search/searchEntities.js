@@ -2,8 +2,15 @@ import without from 'lodash-es/without.js';
 import { empty, join, raw, sqltag as sql } from 'sql-template-tag';
 import { sortByLocalizedName } from '../../domain/search/entityLabels.js';
 import { MATCH_RANKS, parseSearchQuery } from '../../domain/search/searchQuery.js';
-import { buildPrefixSql, buildRankSql, inlineInteger, runQuery } from './searchSql.js';
-import { buildSubstringSql, findBlockLists } from './substringIndex.js';
+import { planSearch } from './searchPlan.js';
+import {
+  buildPageSql,
+  buildPrefixSql,
+  buildRankSql,
+  inlineInteger,
+  runQuery,
+} from './searchSql.js';
+import { buildSubstringSql } from './substringIndex.js';
 
 /**
  * A crop, pest, ingredient or company.
@@ -42,7 +49,7 @@ const buildColumnsSql = (kind) => {
 };
 
 /** Builds the FROM and WHERE clauses of the search terms of `kind` that start with `key`. */
-export const buildTermPrefixSql = (kind, key) =>
+const buildTermPrefixSql = (kind, key) =>
   sql`FROM searchTerms WHERE kind = ${kind} AND ${buildPrefixSql('searchKey', key)}`;
 
 /** Builds the prefix search of the entities of `kind` for `planSearch`. */
@@ -69,12 +76,20 @@ export const selectTermMatches = (kind, query, termSource) => {
     GROUP BY entityId`;
 };
 
-/** Selects the entities of `kind` that match a parsed `query`: best rank, then most products. */
-export const selectEntityMatches = (kind, query, termSource) => sql`SELECT ${buildColumnsSql(kind)},
-    ${query.key} AS queryKey, matchedTerm, matchRank
-  FROM (${selectTermMatches(kind, query, termSource)})
-  CROSS JOIN ${raw(ENTITY_TABLES[kind].tableName)} ON id = entityId
-  WHERE productCount > 0 ORDER BY matchRank, productCount DESC, sortKey`;
+/**
+ * Selects the entities of `kind` that match a parsed `query`, given its `SearchPlan`: best rank,
+ * then most products. `page` is optional.
+ */
+export const selectEntityMatches = (kind, query, { prefixKinds, blockLists }, page) => {
+  const termSource = prefixKinds.includes(kind)
+    ? buildTermPrefixSql(kind, query.key)
+    : buildSubstringSql(blockLists, kind, query.key);
+  return sql`SELECT ${buildColumnsSql(kind)}, ${query.key} AS queryKey, matchedTerm, matchRank
+    FROM (${selectTermMatches(kind, query, termSource)})
+    CROSS JOIN ${raw(ENTITY_TABLES[kind].tableName)} ON id = entityId
+    WHERE productCount > 0 ORDER BY matchRank, productCount DESC, sortKey, id
+    ${page ? buildPageSql(page) : empty}`;
+};
 
 /**
  * Selects the prohibitions with a name whose whole key is one of `searchKeys`, in the columns of
@@ -101,17 +116,17 @@ const listEntities = async (catalog, kind, language) => {
 };
 
 /**
- * Returns the entities of `kind` that have products and match `text`, best first. Blank text
- * gives all of them, in the alphabetical order of their names in `language`.
+ * Returns the entities of `kind` that have products and match `text`, best first: one `page` of
+ * them, `{limit, offset}`, or else all. Blank text ignores `page` and gives every entity, in the
+ * alphabetical order of their names in `language`.
  * @returns {Promise<Entity[]>}
  */
-export const searchEntities = async (catalog, { kind, text = '', language }) => {
+export const searchEntities = async (catalog, { kind, text = '', language, page }) => {
   if (text.trim() === '') return listEntities(catalog, kind, language);
-  const query = parseSearchQuery(text);
+  // Keywords apply only to products.
+  const query = { ...parseSearchQuery(text), keywords: [] };
   if (query.key === '') return [];
-  const blockLists = await findBlockLists(catalog, [query.key]);
-  return runQuery(
-    catalog,
-    selectEntityMatches(kind, query, buildSubstringSql(blockLists, kind, query.key)),
-  );
+  const prefixSearches = page ? [buildEntityPrefixSearch(kind, query, page)] : [];
+  const plan = await planSearch(catalog, query, prefixSearches);
+  return runQuery(catalog, selectEntityMatches(kind, query, plan, page));
 };

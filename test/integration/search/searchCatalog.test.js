@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import range from 'lodash-es/range.js';
 import { getMatchedSynonym } from '../../../src/domain/search/entityLabels.js';
 import { EXAMPLE_QUERIES } from '../../../src/domain/search/searchQuery.js';
 import { hasMatches } from '../../../src/domain/search/searchResults.js';
@@ -77,6 +78,18 @@ describe('entities', () => {
   ])('%s gives the crops %j', async (text, expectedNames) => {
     expect(await findNames(text, 'crop')).toEqual(expectedNames);
   });
+
+  test.each(['z', 'metil'])(
+    'the pages of the ingredients for %s form their whole list',
+    async (text) => {
+      const search = (page) => searchEntities(catalog, { kind: 'ingredient', text, page });
+      const expectedEntities = await search();
+      const offsets = range(0, expectedEntities.length, 4);
+      const pages = await Promise.all(offsets.map((offset) => search({ limit: 4, offset })));
+      expect(pages.length).toBeGreaterThan(1);
+      expect(pages.flat()).toEqual(expectedEntities);
+    },
+  );
 
   test('tomatillo gives only tomate de cáscara in the crop picker', async () => {
     const crops = await searchEntities(catalog, { kind: 'crop', text: 'tomatillo' });
