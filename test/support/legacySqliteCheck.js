@@ -37,8 +37,10 @@ const wrapConnection = (connection) => {
   return {
     execute: async (sql, params) => {
       if (!checkedStatements.has(sql)) await checkStatement(sql);
-      if (SCHEMA_STATEMENT.test(sql) || sql === 'ROLLBACK') discardMirror();
-      return connection.execute(sql, params);
+      if (sql === 'ROLLBACK') discardMirror();
+      const result = await connection.execute(sql, params);
+      if (SCHEMA_STATEMENT.test(sql)) mirror?.run(sql);
+      return result;
     },
     close: () => {
       discardMirror();
