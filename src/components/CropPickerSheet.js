@@ -20,9 +20,9 @@ const CropPickerSheet = ({ isOpen, title, onClose, ...listProps }) => (
 const CropList = ({ onSelect, onSelectText, onClose }) => {
   const { t, language } = useTranslation();
   const [query, setQuery] = useState('');
-  const cropsQuery = useEntries('crop', query);
+  const pagedCrops = useEntries('crop', query);
   const queryKey = toSearchKey(query);
-  const isCatalogName = cropsQuery.data?.some(
+  const isCatalogName = pagedCrops.query.data?.some(
     (crop) => toSearchKey(getLocalizedName(crop, language)) === queryKey,
   );
 
@@ -47,7 +47,7 @@ const CropList = ({ onSelect, onSelectText, onClose }) => {
       query={query}
       onQueryChange={setQuery}
       placeholder={t('search_in_crop')}
-      itemsQuery={cropsQuery}
+      pagedItems={pagedCrops}
       renderItem={renderCrop}
       onSelectText={isCatalogName ? undefined : onSelectText}
       onClose={onClose}

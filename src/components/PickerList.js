@@ -6,10 +6,17 @@ import QueryBoundary from './QueryBoundary.js';
 import SheetList from './SheetList.js';
 
 /**
- * A `SheetList` over the rows of the React Query result `itemsQuery`. With `onSelectText`,
+ * A `SheetList` over `pagedItems`, a result of `usePagedQuery`. With `onSelectText`,
  * its footer offers the typed `query` itself.
  */
-const PickerList = ({ itemsQuery, query, emptyMessage, onSelectText, onClose, ...listProps }) => {
+const PickerList = ({
+  pagedItems: { query: itemsQuery, loadNextPage },
+  query,
+  emptyMessage,
+  onSelectText,
+  onClose,
+  ...listProps
+}) => {
   const { t } = useTranslation();
   const typedText = query.trim();
 
@@ -22,6 +29,7 @@ const PickerList = ({ itemsQuery, query, emptyMessage, onSelectText, onClose, ..
     <SheetList
       query={query}
       data={itemsQuery.data}
+      onEndReached={loadNextPage}
       ListEmptyComponent={
         <QueryBoundary query={itemsQuery}>
           {() => <EmptyState message={emptyMessage ?? t('no_matches')} />}

@@ -32,7 +32,8 @@ const ProductList = ({ onSelect, onClose, ...listProps }) => {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const suggestedProducts = useSuggestedProducts();
-  const { query: matchesQuery, loadNextPage } = useProductSearch(query);
+  const pagedMatches = useProductSearch(query);
+  const matchesQuery = pagedMatches.query;
   // The list changes mode only with its data, or "No matches" would flash before the first ones.
   const [isSearching, setIsSearching] = useState(false);
   if (!matchesQuery.isPlaceholderData && isSearching !== isSearchable(query)) {
@@ -56,14 +57,13 @@ const ProductList = ({ onSelect, onClose, ...listProps }) => {
       query={query}
       onQueryChange={setQuery}
       placeholder={t('search_product_placeholder')}
-      itemsQuery={matchesQuery}
+      pagedItems={pagedMatches}
       data={isSearching ? matchesQuery.data : suggestedProducts}
       renderItem={renderProduct}
       ListHeaderComponent={
         showsSuggestions ? <SectionStrip title={t('search_suggested_products')} /> : null
       }
       emptyMessage={t(isSearching ? 'no_matches' : 'search_product_hint')}
-      onEndReached={loadNextPage}
       onClose={onClose}
       {...listProps}
     />

@@ -1,14 +1,14 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { listEntries } from '../../services/browse/listEntries.js';
-import { useCatalogQuery } from '../queries.js';
+import { usePagedCatalogQuery } from '../search/usePagedCatalogQuery.js';
 import { useTranslation } from '../useTranslation.js';
 
-/** Queries the catalog entries of `kind` that match `text`; all of them when it is blank. */
+/** Pages through the catalog entries of `kind` that match `text`; all of them when it is blank. */
 export const useEntries = (kind, text) => {
   const translator = useTranslation();
-  return useCatalogQuery(
+  return usePagedCatalogQuery(
     ['entries', kind, text, translator.language],
-    (catalog) => listEntries(catalog, { kind, text, translator }),
+    (catalog, page) => listEntries(catalog, { kind, text, translator, page }),
     { placeholderData: keepPreviousData },
   );
 };

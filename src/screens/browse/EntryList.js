@@ -25,13 +25,16 @@ const buildListItems = (entries, language) => {
 };
 
 /** The catalog entries of `kind`: by letter with an index rail, or by rank when they match `text`. */
-const EntryList = ({ kind, text }) => (
-  <QueryBoundary query={useEntries(kind, text)}>
-    {(entries) => <MemoizedEntries entries={entries} />}
-  </QueryBoundary>
-);
+const EntryList = ({ kind, text }) => {
+  const { query, loadNextPage } = useEntries(kind, text);
+  return (
+    <QueryBoundary query={query}>
+      {(entries) => <MemoizedEntries entries={entries} onEndReached={loadNextPage} />}
+    </QueryBoundary>
+  );
+};
 
-const Entries = ({ entries }) => {
+const Entries = ({ entries, onEndReached }) => {
   const { t, language } = useTranslation();
   const { openEntity } = useCatalogNavigation();
   const listRef = useRef(null);
@@ -55,7 +58,9 @@ const Entries = ({ entries }) => {
         <ResultList
           ref={listRef}
           data={items}
-          resetKey={entries}
+          // A further page keeps the first entry's object, and another query replaces it.
+          resetKey={entries[0]}
+          onEndReached={onEndReached}
           getItemType={getItemType}
           renderItem={renderItem}
           stickyHeaderIndices={sections?.map((section) => section.index)}

@@ -51,13 +51,13 @@ const FilterPickerSheet = ({ kind, filter, status, onToggle, onClose }) => {
 const OptionList = ({ kind, ...listProps }) => {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const entriesQuery = useEntries(kind, query);
+  const pagedEntries = useEntries(kind, query);
   return (
     <PickerList
       query={query}
       onQueryChange={setQuery}
       placeholder={t(`search_in_${kind}`)}
-      itemsQuery={entriesQuery}
+      pagedItems={pagedEntries}
       {...listProps}
     />
   );

@@ -55,10 +55,12 @@ const SHORT_LISTS = { type: listTypes, formulation: listFormulations, group: lis
  * Returns the entries of a Browse segment or a filter picker that match `text`.
  * @param {object} catalog - The catalog database.
  * @param {{kind: string, text?: string, translator: object, page?: object}} options - `kind` is a
- *   key of `FILTER_FIELDS_BY_KIND`. `page` is that of `searchEntities`; the short lists ignore it.
+ *   key of `FILTER_FIELDS_BY_KIND`. For blank text and the short lists, the first `page` has all.
  */
 export const listEntries = async (catalog, { kind, text = '', translator, page }) => {
   const { language } = translator;
+  const isSinglePage = kind in SHORT_LISTS || text.trim() === '';
+  if (isSinglePage && page?.offset > 0) return [];
   if (!SHORT_LISTS[kind]) return searchEntities(catalog, { kind, text, language, page });
   const queryKey = toSearchKey(text);
   const entries = await SHORT_LISTS[kind](catalog, translator);

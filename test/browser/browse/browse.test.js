@@ -1,4 +1,7 @@
+import { searchEntities } from '../../../src/services/search/searchEntities.js';
 import { getVisible, openApp, waitForText } from '../../support/browserApp.js';
+import { scrollUntilVisible } from '../../support/locators.js';
+import { createTestContext } from '../../support/testContext.js';
 
 /** More than 400 rows of at most 120 pixels. */
 const LONG_SCROLL_OFFSET = 50_000;
@@ -38,6 +41,17 @@ test('the search box narrows the selected segment', async () => {
   await page.getByRole('tab', { name: 'Plaga' }).click();
   await page.getByTestId('BrowseSearchInput').fill('frugiperda');
   expect(await waitForText(getEntryRows(page), 'frugiperda')).toContain('Gusano cogollero');
+});
+
+test('scrolling the matches of a search loads their next page', async () => {
+  const { catalog } = await createTestContext();
+  const matches = await searchEntities(catalog, { kind: 'crop', text: 'a' });
+  const page = await openApp('/browse');
+  await page.getByTestId('BrowseSearchInput').fill('a');
+  await getVisible(page, 'IndexRail').waitFor({ state: 'hidden' });
+  const row = getEntryRows(page).getByText(matches[60].name, { exact: true });
+  await scrollUntilVisible(getVisible(page, 'EntryList'), row);
+  expect(await row.count()).toBe(1);
 });
 
 test('another segment starts at the top of a scrolled list', async () => {

@@ -1,5 +1,6 @@
 import { searchProducts } from '../../../src/services/search/searchProducts.js';
 import { getVisible, openApp, waitForText } from '../../support/browserApp.js';
+import { scrollUntilVisible } from '../../support/locators.js';
 import { addClient } from '../../support/logbookActions.js';
 import { createTestContext } from '../../support/testContext.js';
 
@@ -29,9 +30,8 @@ test('scrolling the product picker loads its next page', async () => {
   const { registrationNo } = await findMatch('mancozeb', 45);
   const page = await openProductPicker();
   await getVisible(page, 'SheetSearchInput').fill('mancozeb');
-  await getVisible(page, 'ProductRow').first().hover();
   const row = getVisible(page, 'ProductRow').filter({ hasText: registrationNo }).first();
-  while (!(await row.isVisible())) await page.mouse.wheel(0, 300);
+  await scrollUntilVisible(getVisible(page, 'ProductPickerSheet'), row);
   expect(await row.innerText()).toMatch(/mancozeb/i);
 });
 
