@@ -49,6 +49,7 @@ const buildWordCondition = ({ stem, entityIds }, kind, columnName) =>
 
 const listRecordConditions = (keyword) => {
   if (isSelective(keyword)) {
+    // The unary plus keeps SQLite from choosing this condition to look rows up by.
     return listRecordSelects(keyword, PRODUCT_KINDS).map((select) => sql`+recordId IN (${select})`);
   }
   return [

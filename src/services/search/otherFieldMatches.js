@@ -30,9 +30,8 @@ const selectNumberRecords = ({ key, isNumberPart }, { blockLists }) =>
 
 /** Selects a superset of the matches, in list order, from indexes alone. */
 const selectCandidates = (plan, anchor, numberRecords) => {
-  const recordSelects = [...(anchor ? listRecordSelects(anchor) : []), numberRecords].filter(
-    Boolean,
-  );
+  const recordSelects = anchor ? listRecordSelects(anchor) : [];
+  if (numberRecords) recordSelects.push(numberRecords);
   const sources = [
     anchor && buildSubstringSql(plan.blockLists, 'product', anchor.stem),
     recordSelects.length > 0 &&
@@ -66,8 +65,9 @@ export const selectByOtherFields = (query, plan, page) => {
     CROSS JOIN products USING (sortOrder)
     WHERE NOT instr(searchKey, ${query.key}) AND (${matchesNumber} OR ${matchesKeywords})`;
   const limit = buildLeadingRowsSql(page);
-  if (useKeywords.length === 0)
+  if (useKeywords.length === 0) {
     return sql`SELECT ${MATCH_COLUMNS}, ${NO_USE_COLUMNS} ${source} ${limit}`;
+  }
 
   const useMatch = buildUseMatch(useKeywords);
   const matches = sql`SELECT * FROM (SELECT sortOrder, hasUseTable, recordId,

@@ -4,10 +4,10 @@ import { NO_USE_COLUMNS } from './matchedUse.js';
 import { selectByOtherFields } from './otherFieldMatches.js';
 import { planSearch } from './searchPlan.js';
 import {
+  buildLeadingRowsSql,
   buildPrefixRankSql,
   buildPrefixSql,
   buildRankSql,
-  buildLeadingRowsSql,
   HAS_USE_TABLE_COLUMN,
   PRODUCT_ORDER,
   queryProductPage,
@@ -33,8 +33,9 @@ const selectByName = (query, { blockLists }) => sql`SELECT sortOrder, ${HAS_USE_
 const selectByAnyField = (query, plan, page) => {
   const otherMatches = selectByOtherFields(query, plan, page);
   if (!otherMatches) return selectByName(query, plan);
-  if (!canContainKey(plan.blockLists, 'product', query.key))
+  if (!canContainKey(plan.blockLists, 'product', query.key)) {
     return sql`SELECT * FROM (${otherMatches})`;
+  }
   const limit = buildLeadingRowsSql(page);
   return sql`SELECT * FROM (SELECT * FROM (${selectByName(query, plan)} ${PRODUCT_ORDER} ${limit})
     UNION ALL SELECT * FROM (${otherMatches}) ${limit})`;
