@@ -1,3 +1,4 @@
+import { getVisible } from '../locators.js';
 import { addClient, installLogbook, saveForm, typeProduct } from '../logbookActions.js';
 import { buildLogbook } from '../logbookFactory.js';
 
@@ -90,6 +91,7 @@ export default {
     await press('DeleteButton');
     await visit('client-deletion', 'ConfirmPanel');
     await page.getByRole('dialog').getByRole('button').last().click();
+    await getVisible(page, 'AddClientButton').waitFor();
     await press('HomeTab');
     await visit('entry-missing', 'EmptyState');
     await openPath('/export');
