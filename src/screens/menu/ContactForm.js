@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { zodResolver } from '@hookform/resolvers/zod';
 import Mail from 'lucide-react-native/icons/mail';
 import { useForm } from 'react-hook-form';
@@ -30,6 +30,7 @@ const ContactForm = ({ requestType, name = '' }) => {
   const { appInfo, clock, links } = useAppContext();
   const { t, formatLongDate } = useTranslation();
   const { data: catalogMeta } = useCatalogMeta();
+  const scrollRef = useRef(null);
   const [isAddressPanelOpen, setIsAddressPanelOpen] = useState(false);
   const { control, handleSubmit, reset, formState } = useForm({
     resolver: zodResolver(contactFormSchema),
@@ -55,6 +56,11 @@ const ContactForm = ({ requestType, name = '' }) => {
     }
   };
 
+  // Focus reveals the message input, but can leave its error under the footer.
+  const revealMessageError = (errors) => {
+    if (!errors.name) scrollRef.current.scrollToEnd({ animated: false });
+  };
+
   return (
     <Screen
       testID='Contact'
@@ -62,13 +68,13 @@ const ContactForm = ({ requestType, name = '' }) => {
         <Button
           icon={Mail}
           label={t('contact_send')}
-          onPress={handleSubmit(openMailComposer)}
+          onPress={() => handleSubmit(openMailComposer, revealMessageError)()}
           testID='ContactSendButton'
         />
       }
     >
       <ScreenHeader title={t('menu_contact')} />
-      <ScrollBody>
+      <ScrollBody ref={scrollRef}>
         <ChipGroup
           label={t('contact_request_type')}
           options={REQUEST_TYPES.map((value) => ({ value, label: t(`contact_${value}`) }))}

@@ -11,6 +11,8 @@ import { showToast } from '../../components/ToastHost.js';
 import { useAppContext } from '../../hooks/useAppContext.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 const EMERGENCY_LINES = [
   { key: 'emergency', phoneNumber: '911' },
   { key: 'sintox', phoneNumber: '800 009 2800' },
@@ -42,7 +44,9 @@ const PoisoningScreen = () => {
             </View>
             <Button
               icon={Phone}
-              label={t('poisoning_call', { phoneNumber })}
+              label={t('poisoning_call', {
+                phoneNumber: phoneNumber.replaceAll(' ', NO_BREAK_SPACE),
+              })}
               onPress={() => dialNumber(phoneNumber)}
             />
           </Card>

@@ -51,7 +51,7 @@ export default {
   calculator_tank_sizes: 'Common tanks and knapsacks',
   calculator_incomplete: 'Fill in the fields with * and correct any marked ones to see your mix.',
   calculator_summary: '%{dose} for %{quantity}',
-  calculator_summary_live_weight: '%{dose} for %{quantity} of %{weight} kg',
+  calculator_summary_live_weight: '%{dose} for %{quantity} of %{weight}\u00a0kg',
   calculator_in_water: 'in %{water} of water',
   calculator_per_head: 'Per animal',
   calculator_tank_count: 'Number of tanks',

@@ -4,7 +4,7 @@ export default {
   search_placeholder: 'Product, crop or pest',
   search_product_placeholder: 'Name, ingredient or number',
   search_product_hint: 'Type at least 2 letters of the product name.',
-  search_in_crop: 'Search crops and uses',
+  search_in_crop: 'Search crop or use',
   search_in_pest: 'Search pests',
   search_in_ingredient: 'Search ingredients',
   search_in_company: 'Search companies',

@@ -51,7 +51,7 @@ export default {
   calculator_tank_sizes: 'Tanques y mochilas comunes',
   calculator_incomplete: 'Completa los datos con * y corrige los marcados para ver tu mezcla.',
   calculator_summary: '%{dose} para %{quantity}',
-  calculator_summary_live_weight: '%{dose} para %{quantity} de %{weight} kg',
+  calculator_summary_live_weight: '%{dose} para %{quantity} de %{weight}\u00a0kg',
   calculator_in_water: 'en %{water} de agua',
   calculator_per_head: 'Por animal',
   calculator_tank_count: 'Número de tanques',
