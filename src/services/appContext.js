@@ -10,15 +10,15 @@ import { replaceCatalogAndRecordChanges } from './update/favouriteChanges.js';
 export const createAppContext = async (services) => {
   const { sqlite, appInfo } = services;
   const settings = await openSettingsStore(sqlite);
+  const userDb = createUserStore(services);
   try {
     const bundledVersion = appInfo.bundledCatalogVersion;
-    const userDb = createUserStore(services);
     const upgradeCatalog = (storedCatalog) =>
       replaceCatalogAndRecordChanges({ settings, userDb, catalog: storedCatalog }, bundledVersion);
     const catalog = await openCatalogStore({ sqlite, settings, bundledVersion, upgradeCatalog });
     return { ...services, settings, catalog, userDb };
   } catch (error) {
-    await settings.close();
+    await Promise.all([settings.close(), userDb.close()]);
     throw error;
   }
 };

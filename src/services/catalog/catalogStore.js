@@ -30,8 +30,15 @@ const openCatalogFile = async (fileName, openConnection, populate = noop) => {
 const prepareStoredCatalog = async ({ database, version }, bundledVersion) => {
   if (await hasCurrentIndexes(database)) return version >= bundledVersion;
   if (version <= bundledVersion) return false;
-  await rebuildCatalogIndexes(database);
-  return true;
+  try {
+    await rebuildCatalogIndexes(database);
+    return true;
+  } catch (error) {
+    if (isCorruptionError(error)) return false;
+    // After another error, such as a full disk, the file is intact and the next start retries.
+    await database.close();
+    throw error;
+  }
 };
 
 const runRead = async ({ database, pendingReads }, callback) => {
@@ -102,7 +109,7 @@ export const openCatalogStore = async ({ sqlite, settings, bundledVersion, upgra
   const openInitialCatalog = async () => {
     const fileName = settings.get(ACTIVE_FILE_KEY);
     const stored = fileName && (await openCatalogFile(fileName, sqlite.openDatabase).catch(noop));
-    if (stored && (await prepareStoredCatalog(stored, bundledVersion).catch(noop))) {
+    if (stored && (await prepareStoredCatalog(stored, bundledVersion))) {
       active = stored;
       await sqlite.deleteDatabase(getOtherFileName(fileName)).catch(noop);
       return;

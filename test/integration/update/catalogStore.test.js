@@ -6,7 +6,7 @@ import { loadCatalog } from '../../../src/services/catalog/loadCatalog.js';
 import { searchCatalog } from '../../../src/services/search/searchCatalog.js';
 import { createTempDirectory } from '../../support/paths.js';
 import { buildSmallCatalog } from '../../support/smallCatalog.js';
-import { corruptTable } from '../../support/sqliteFaults.js';
+import { corruptTable, interceptStatements } from '../../support/sqliteFaults.js';
 import { createTestContext } from '../../support/testContext.js';
 
 let directory;
@@ -89,6 +89,15 @@ describe('a stored catalog with the indexes of an earlier build', () => {
     const { groups } = await searchCatalog(catalog, tradeName.slice(1));
     expect(await readVersion(catalog)).toBe(5);
     expect(groups.at(-1).items[0]).toMatchObject({ tradeName });
+  });
+
+  test('survives a launch on a full disk', async () => {
+    const wrapSqlite = interceptStatements((statement) => {
+      if (statement.includes('CREATE INDEX')) throw new Error('database or disk is full');
+    });
+    await expect(launchWithBundle(1, { wrapSqlite })).rejects.toThrow('disk is full');
+    const { catalog } = await launchWithBundle(1);
+    expect(await readVersion(catalog)).toBe(5);
   });
 
   test('is indexed only once', async () => {
