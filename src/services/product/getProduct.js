@@ -1,7 +1,10 @@
 import mapValues from 'lodash-es/mapValues.js';
 import pick from 'lodash-es/pick.js';
+import pickBy from 'lodash-es/pickBy.js';
 import uniqBy from 'lodash-es/uniqBy.js';
+import { CATALOG_TABLES } from '../../domain/catalog/tables.js';
 import { formatGroup } from '../../domain/resistance.js';
+import { queryTextRows } from '../database/queryTextRows.js';
 
 /**
  * @typedef {object} Ingredient
@@ -18,7 +21,7 @@ import { formatGroup } from '../../domain/resistance.js';
  */
 
 /**
- * A row of the `uses` table, with names. `pestName` is the label's name, or else the catalog's.
+ * The text columns of a `uses` row, with names. `pestName` is the label's, or else the catalog's.
  * A crop that comes from the regulator's record has neither a pest nor a `doseText`.
  * @typedef {object} Use
  * @property {string} cropName
@@ -76,9 +79,18 @@ const INGREDIENTS_SQL = `SELECT ingredientId AS id, coalesce(name, printedName) 
 const GROUPS_SQL =
   'SELECT ingredientId, scheme, code, rotationKey FROM recordGroups WHERE recordId = ?';
 
-const USES_SQL = `SELECT uses.*, crops.name AS cropName, crops.nameEn AS cropNameEn,
-    crops.kind AS cropKind, pests.name AS catalogPestName, pests.scientificName AS pestScientificName
-  FROM uses
+const USE_TEXT_COLUMNS = pickBy(CATALOG_TABLES.uses.columns, { type: 'text' });
+
+const USE_COLUMNS = {
+  ...mapValues(USE_TEXT_COLUMNS, (_column, columnName) => `uses.${columnName}`),
+  cropName: 'crops.name',
+  cropNameEn: 'crops.nameEn',
+  cropKind: 'crops.kind',
+  pestName: 'coalesce(uses.pestName, pests.name)',
+  pestScientificName: 'pests.scientificName',
+};
+
+const USE_CLAUSES_SQL = `FROM uses
   JOIN crops ON crops.id = uses.cropId
   LEFT JOIN pests ON pests.id = uses.pestId
   WHERE uses.recordId = ?
@@ -91,11 +103,6 @@ const attachGroups = (ingredient, groupRows) => ({
     .map(({ ingredientId, ...group }) => group),
 });
 
-const toUse = ({ catalogPestName, ...use }) => ({
-  ...use,
-  pestName: use.pestName ?? catalogPestName,
-});
-
 /**
  * Loads a product, or null when `productId` is not in the catalog. It runs several statements, so
  * call it inside `context.catalog.read`, which keeps them on one catalog version.
@@ -105,11 +112,14 @@ export const getProduct = async (catalog, productId) => {
   const record = await catalog.queryOne(RECORD_SQL, [productId]);
   if (!record) return null;
 
-  const [typeRows, scopeRows, ingredientRows, groupRows, useRows] = await Promise.all(
-    [TYPES_SQL, SCOPES_SQL, INGREDIENTS_SQL, GROUPS_SQL, USES_SQL].map((sql) =>
-      catalog.query(sql, [record.recordId]),
-    ),
-  );
+  const params = [record.recordId];
+  const [typeRows, scopeRows, ingredientRows, groupRows, uses] = await Promise.all([
+    catalog.query(TYPES_SQL, params),
+    catalog.query(SCOPES_SQL, params),
+    catalog.query(INGREDIENTS_SQL, params),
+    catalog.query(GROUPS_SQL, params),
+    queryTextRows(catalog, USE_COLUMNS, USE_CLAUSES_SQL, params),
+  ]);
   const ingredients = ingredientRows.map((ingredient) => attachGroups(ingredient, groupRows));
 
   return {
@@ -123,6 +133,6 @@ export const getProduct = async (catalog, productId) => {
       ingredients.flatMap(({ groups }) => groups),
       formatGroup,
     ),
-    uses: useRows.map(toUse),
+    uses,
   };
 };
