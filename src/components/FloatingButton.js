@@ -6,7 +6,9 @@ import Button from './Button.js';
 export const FLOATING_BUTTON_CLEARANCE = 96;
 
 /** The labelled add button at the bottom right of a screen. */
-const FloatingButton = (buttonProps) => <Button icon={Plus} style={styles.button} {...buttonProps} />;
+const FloatingButton = (buttonProps) => (
+  <Button icon={Plus} style={styles.button} {...buttonProps} />
+);
 
 const styles = StyleSheet.create({
   button: { position: 'absolute', right: 16, bottom: 16, maxWidth: '90%', paddingHorizontal: 12 },

@@ -10,7 +10,10 @@ const INITIAL_DRAW = { initialDrawBatchSize: 12 };
 /** The rows that a phone shows above its keyboard. */
 const FIRST_PASS_ROW_COUNT = 4;
 
-/** Returns `data` in two passes: its first rows at once, and the others in an interruptible render. */
+/**
+ * Returns the first rows of `data` followed by those of the previous data, and all of `data` in an
+ * interruptible second render. An item can be in both parts, so rows are keyed by index.
+ */
 const useTwoPassData = (data) => {
   const deferredData = useDeferredValue(data);
   return useMemo(() => {

@@ -31,7 +31,8 @@ const splitItems = (items) => {
 
 /**
  * The groups of a global search. They hold a few dozen items at most, and a FlashList would add a
- * layout pass for every two of them. The items below the keyboard render in an interruptible pass.
+ * layout pass for every two of them. The items below the keyboard stay those of the previous
+ * results until an interruptible second render.
  */
 const SearchResults = ({ results, onSearch }) => {
   const { t } = useTranslation();

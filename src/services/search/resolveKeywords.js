@@ -7,7 +7,7 @@ import { buildPrefixSql } from './searchSql.js';
  */
 export const selectKeywordKinds = ({ keywords, phraseKeys }) => [
   ...keywords.map(
-    ({ stem, singularKeys }) => sql`SELECT 'keywordKinds' AS subject, kind, ${stem} AS searchKey,
+    ({ stem, singularKeys }) => sql`SELECT 'keywordKinds' AS rowType, kind, ${stem} AS searchKey,
       EXISTS (SELECT 1 FROM searchTerms WHERE kind = 'crop' AND searchKey IN (${join(singularKeys)}))
         AS value
     FROM entityKinds WHERE EXISTS (SELECT 1 FROM termWords

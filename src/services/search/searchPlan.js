@@ -18,11 +18,12 @@ import { selectBlockLists } from './substringIndex.js';
  */
 
 const selectFilledPrefix = ({ kind, matches, page: { limit, offset = 0 } }) =>
-  sql`SELECT 'prefixKinds' AS subject, ${kind} AS kind, NULL AS searchKey, NULL AS value
+  sql`SELECT 'prefixKinds' AS rowType, ${kind} AS kind, NULL AS searchKey, NULL AS value
     FROM (${matches} ${buildPageSql({ limit: 1, offset: offset + limit - 1 })})`;
 
 /**
- * Reads the `SearchPlan` of a parsed `query` in one statement.
+ * Reads the `SearchPlan` of a parsed `query` in one statement, a union of rows `{rowType, kind,
+ * searchKey, value}`. `value` holds a block list's ids, or 1 when a keyword is a crop's name.
  * @param {object} catalog - The catalog database.
  * @param {object} query - A `SearchQuery`.
  * @param {{kind: string, matches: object, page: object}[]} prefixSearches - For each kind, the
@@ -37,7 +38,7 @@ export const planSearch = async (catalog, query, prefixSearches) => {
     ...(anchorStems.length > 0 ? [...selectKeywordKinds(query), selectPestKeys(query)] : []),
     ...prefixSearches.map(selectFilledPrefix),
   ]);
-  const getRows = (subject) => rows.filter((row) => row.subject === subject);
+  const getRows = (rowType) => rows.filter((row) => row.rowType === rowType);
   return {
     blockLists: getRows('blockLists'),
     keywords: resolveKeywords(query, getRows('keywordKinds')),

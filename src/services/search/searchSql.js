@@ -23,13 +23,12 @@ const KEY_UPPER_BOUND = '~';
 export const buildPrefixSql = (columnName, key) =>
   sql`${raw(columnName)} BETWEEN ${key} AND ${key + KEY_UPPER_BOUND}`;
 
-/** Builds the `MATCH_RANKS` value of a row that has `searchKey` and `searchWords` columns. */
+/** Builds the `MATCH_RANKS` value of a row with `searchWords` whose `searchKey` contains `key`. */
 export const buildRankSql = ({ key, words }) => sql`CASE
   WHEN searchKey = ${key} THEN ${inlineInteger(MATCH_RANKS.exact)}
   WHEN instr(searchKey, ${key}) = 1 THEN ${inlineInteger(MATCH_RANKS.prefix)}
   WHEN instr(searchWords, ${words}) THEN ${inlineInteger(MATCH_RANKS.wordPrefix)}
-  WHEN instr(searchKey, ${key}) THEN ${inlineInteger(MATCH_RANKS.substring)}
-  ELSE ${inlineInteger(MATCH_RANKS.otherFields)} END`;
+  ELSE ${inlineInteger(MATCH_RANKS.substring)} END`;
 
 /** Builds the `MATCH_RANKS` value of a row whose `columnName` starts with the search `key`. */
 export const buildPrefixRankSql = (columnName, key) => sql`CASE

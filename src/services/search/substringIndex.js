@@ -31,7 +31,7 @@ const listTrigrams = (key) => {
 export const selectBlockLists = (keys) =>
   [...new Set(keys)].filter(isIndexed).map((key) => {
     const trigrams = listTrigrams(key);
-    return sql`SELECT 'blockLists' AS subject, keyKind AS kind, ${key} AS searchKey, blockIds AS value
+    return sql`SELECT 'blockLists' AS rowType, keyKind AS kind, ${key} AS searchKey, blockIds AS value
       FROM searchTrigrams WHERE trigram IN (${join(trigrams)}) GROUP BY keyKind
       HAVING count(*) = ${inlineInteger(trigrams.length)} AND min(length(blockIds))`;
   });

@@ -142,13 +142,13 @@ describe.each([
         }));
         const now = parseLocal(`${today} 00:30`);
         const [site] = await loadStatuses(now, clientId);
-        const readEntries = (rows, treatmentKind) =>
+        const computeStatus = (rows, treatmentKind) =>
           getSiteStatus({ datedEntries: rows, undatedEntries: rows, treatmentKind }, now);
-        const expected = readEntries(entries, site.treatmentKind);
+        const expected = computeStatus(entries, site.treatmentKind);
         // An entry whose intervals have all ended need not add its fields to the status.
         const requiredFields = [
-          readEntries([], site.treatmentKind),
-          ...entries.map((entry) => readEntries([entry])),
+          computeStatus([], site.treatmentKind),
+          ...entries.map((entry) => computeStatus([entry])),
         ].flatMap(({ restrictions }) => restrictions.map(({ field }) => field));
         expect(Object.keys(summarizeSite(site))).toEqual(expect.arrayContaining(requiredFields));
         expect(summarizeSite(expected)).toMatchObject(summarizeSite(site));
