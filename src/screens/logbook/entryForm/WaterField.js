@@ -1,4 +1,4 @@
-import { useWatch } from 'react-hook-form';
+import { useState } from 'react';
 import TextField from '../../../components/TextField.js';
 import { formatLitres } from '../../../domain/dose/amounts.js';
 import { getDoseBasis } from '../../../domain/dose/units.js';
@@ -11,13 +11,15 @@ import { applyChanges } from './applyChanges.js';
 /** The water of the whole application. It asks again when the treated quantity changes. */
 const WaterField = ({ form }) => {
   const { t } = useTranslation();
-  const doseUnit = useWatch({ control: form.control, name: 'doseUnit', exact: true });
+  const { doseUnit, waterL } = useFormValues(form.control, ['doseUnit', 'waterL']);
+  const [hasHadWater, setHasHadWater] = useState(false);
+  if (waterL !== '' && !hasHadWater) setHasHadWater(true);
   const basis = getDoseBasis(doseUnit);
   const confirmWater = (changes) =>
     applyChanges(form, { waterInputs: getWaterState(form.getValues()).inputs, ...changes });
 
   // A dose by live weight is given undiluted. Water that was already entered stays editable.
-  if (basis === 'liveWeight' && form.getValues('waterL') === '') return null;
+  if (basis === 'liveWeight' && !hasHadWater) return null;
   return (
     <>
       <TextField
