@@ -40,6 +40,11 @@ body,
   content-visibility: hidden;
 }
 
+/* A covered logbook list measures its rows after a save, which is slow inside skipped content. */
+#root [style*='display: none']:has([data-testid='SitePreviewList']) {
+  content-visibility: visible;
+}
+
 #panel {
   display: none;
 }

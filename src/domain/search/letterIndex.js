@@ -1,8 +1,12 @@
+import memoize from 'lodash-es/memoize.js';
 import { toSortKey } from '../text.js';
+
+const getCharacterSortKey = memoize(toSortKey);
 
 /** Returns the letter under which `name` is listed: `A` to `Z`, `Ñ`, or `#` for a digit. */
 const getIndexLetter = (name) => {
-  const sortKey = toSortKey(name);
+  // Only a name that starts with punctuation needs its whole key.
+  const sortKey = getCharacterSortKey(name.charAt(0)) || toSortKey(name);
   if (sortKey.startsWith('n~')) return 'Ñ';
   return /^[a-z]/.test(sortKey) ? sortKey[0].toUpperCase() : '#';
 };

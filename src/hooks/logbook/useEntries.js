@@ -16,12 +16,12 @@ import {
 } from './logbookQueries.js';
 
 /** Pages through `listEntries` for `{clientId, siteId?}`. */
-export const useEntries = (scope) => {
+export const useEntries = (scope, options) => {
   const context = useAppContext();
   return usePagedQuery(
     ['user', LOGBOOK_KEY, 'entries', scope],
     (page) => listEntries(context, { ...scope, ...page }),
-    { gcTime: 0 },
+    { gcTime: 0, ...options },
   );
 };
 

@@ -6,6 +6,7 @@ import Notice from '../../components/Notice.js';
 import Screen from '../../components/Screen.js';
 import ScreenHeader from '../../components/ScreenHeader.js';
 import ScrollBody from '../../components/ScrollBody.js';
+import SecondPass from '../../components/SecondPass.js';
 import { PRODUCT_TYPES, TOX_CATEGORIES, USE_SCOPES } from '../../domain/catalog/constants.js';
 import { hasUseCondition, toggleFilterValue } from '../../domain/search/productFilter.js';
 import { useFilteredProductCount } from '../../hooks/browse/useFilteredProducts.js';
@@ -78,10 +79,12 @@ const FilterScreen = ({ navigation, route }) => {
         )}
         {renderPickerField('ingredient')}
         {renderPickerField('company')}
-        {renderPickerField('formulation')}
-        {renderPickerField('group')}
-        {renderChoices('toxCategories', TOX_CATEGORIES)}
-        {renderChoices('scopes', USE_SCOPES)}
+        <SecondPass>
+          {renderPickerField('formulation')}
+          {renderPickerField('group')}
+          {renderChoices('toxCategories', TOX_CATEGORIES)}
+          {renderChoices('scopes', USE_SCOPES)}
+        </SecondPass>
       </ScrollBody>
       {pickerKind && (
         <FilterPickerSheet

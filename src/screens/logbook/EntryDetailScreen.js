@@ -8,6 +8,7 @@ import QueryBoundary from '../../components/QueryBoundary.js';
 import Screen from '../../components/Screen.js';
 import ScreenHeader from '../../components/ScreenHeader.js';
 import ScrollBody from '../../components/ScrollBody.js';
+import SecondPass from '../../components/SecondPass.js';
 import { formatCropName } from '../../domain/logbook/formatCropName.js';
 import { joinParts } from '../../domain/product/formatProduct.js';
 import { useDeleteEntry, useEntry, useRepeatedGroup } from '../../hooks/logbook/useEntries.js';
@@ -86,15 +87,17 @@ const EntryDetail = ({ entry }) => {
             testID='RepeatEntryButton'
           />
         </ButtonRow>
-        <EntryFacts entry={entry} />
-        {productId && !entry.isWithdrawn && (
-          <Button
-            variant='outlined'
-            label={t('logbook_view_product')}
-            onPress={() => navigation.navigate('ProductDetail', { productId })}
-            testID='ViewProductButton'
-          />
-        )}
+        <SecondPass>
+          <EntryFacts entry={entry} />
+          {productId && !entry.isWithdrawn && (
+            <Button
+              variant='outlined'
+              label={t('logbook_view_product')}
+              onPress={() => navigation.navigate('ProductDetail', { productId })}
+              testID='ViewProductButton'
+            />
+          )}
+        </SecondPass>
       </ScrollBody>
     </Screen>
   );

@@ -5,6 +5,7 @@ import FloatingButton from '../../components/FloatingButton.js';
 import QueryBoundary from '../../components/QueryBoundary.js';
 import SectionStrip from '../../components/SectionStrip.js';
 import { useEntries } from '../../hooks/logbook/useEntries.js';
+import { useIsFirstPass } from '../../hooks/useIsFirstPass.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import EntryRow from './EntryRow.js';
 import { LIST_PROPS } from './listProps.js';
@@ -15,7 +16,9 @@ const renderEntry = ({ item }) => <EntryRow entry={item} />;
 const EntryList = ({ scope, children }) => {
   const navigation = useNavigation();
   const { t } = useTranslation();
-  const { query, loadNextPage } = useEntries(scope);
+  // The status in `children` fills the first viewport.
+  const isFirstPass = useIsFirstPass();
+  const { query, loadNextPage } = useEntries(scope, { enabled: !isFirstPass });
   return (
     <>
       <FlashList

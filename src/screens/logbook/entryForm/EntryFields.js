@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import SecondPass from '../../../components/SecondPass.js';
 import TextField from '../../../components/TextField.js';
 import { useTranslation } from '../../../hooks/useTranslation.js';
 import AmountFields from './AmountFields.js';
@@ -19,32 +20,34 @@ const EntryFields = ({ form, entryId, newClientId, newSite, isAuditOpen, onAudit
       <EntryDateField control={control} />
       <ProductFields form={form} entryId={entryId} />
       <AmountFields form={form} isStored={Boolean(entryId)} />
-      <TextField
-        control={control}
-        name='method'
-        label={t('logbook_field_method')}
-        multiline
-        testID='MethodInput'
-      />
-      <TextField
-        control={control}
-        name='applicator'
-        label={t('logbook_field_applicator')}
-        autoCapitalize='words'
-        testID='ApplicatorInput'
-      />
-      <AuditSection
-        control={control}
-        isOpen={isAuditOpen}
-        onToggle={() => onAuditOpenChange(!isAuditOpen)}
-      />
-      <TextField
-        control={control}
-        name='notes'
-        label={t('logbook_notes')}
-        multiline
-        testID='NotesInput'
-      />
+      <SecondPass>
+        <TextField
+          control={control}
+          name='method'
+          label={t('logbook_field_method')}
+          multiline
+          testID='MethodInput'
+        />
+        <TextField
+          control={control}
+          name='applicator'
+          label={t('logbook_field_applicator')}
+          autoCapitalize='words'
+          testID='ApplicatorInput'
+        />
+        <AuditSection
+          control={control}
+          isOpen={isAuditOpen}
+          onToggle={() => onAuditOpenChange(!isAuditOpen)}
+        />
+        <TextField
+          control={control}
+          name='notes'
+          label={t('logbook_notes')}
+          multiline
+          testID='NotesInput'
+        />
+      </SecondPass>
     </>
   );
 };
