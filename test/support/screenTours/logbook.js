@@ -111,8 +111,8 @@ export default {
     await closePanel();
     await press('CropField');
     await fill({ SheetSearchInput: 'chile' });
-    await visit('crop-picker', 'UseTypedTextButton');
-    await press('UseTypedTextButton');
+    await visit('crop-picker', 'CropRow');
+    await press('CropRow');
     await typeProduct(page, 'Jabón de la casa');
     await fill({ DoseInput: '2', AreaInput: '1.5' });
     await saveForm(page, 'EntryDetail');
