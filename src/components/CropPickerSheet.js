@@ -1,5 +1,4 @@
 import { useCallback, useState } from 'react';
-import { getLocalizedName } from '../domain/search/entityLabels.js';
 import { toSearchKey } from '../domain/text.js';
 import { useEntries } from '../hooks/browse/useEntries.js';
 import { useTranslation } from '../hooks/useTranslation.js';
@@ -18,12 +17,12 @@ const CropPickerSheet = ({ isOpen, title, onClose, ...listProps }) => (
 );
 
 const CropList = ({ onSelect, onSelectText, onClose }) => {
-  const { t, language } = useTranslation();
+  const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const pagedCrops = useEntries('crop', query);
   const queryKey = toSearchKey(query);
-  const isCatalogName = pagedCrops.query.data?.some(
-    (crop) => toSearchKey(getLocalizedName(crop, language)) === queryKey,
+  const isCatalogName = pagedCrops.query.data?.some(({ name, nameEn }) =>
+    [name, nameEn ?? name].map(toSearchKey).includes(queryKey),
   );
 
   const renderCrop = useCallback(

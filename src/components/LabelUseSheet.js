@@ -1,6 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 import { filterByText } from '../domain/logbook/filterByText.js';
 import { formatUseName } from '../domain/product/formatProduct.js';
+import { sortByCropName } from '../domain/product/localizeProduct.js';
 import { useTranslation } from '../hooks/useTranslation.js';
 import AppText from './AppText.js';
 import OptionRow from './OptionRow.js';
@@ -29,7 +30,11 @@ const LabelUseSheet = ({ isOpen, uses, selectedId, onSelect, onClose }) => {
 const UseList = ({ uses, selectedId, onSelect }) => {
   const { t, language } = useTranslation();
   const [query, setQuery] = useState('');
-  const matchingUses = useMemo(() => filterByText(uses, query, getSearchText), [uses, query]);
+  const sortedUses = useMemo(() => sortByCropName(uses, language), [uses, language]);
+  const matchingUses = useMemo(
+    () => filterByText(sortedUses, query, getSearchText),
+    [sortedUses, query],
+  );
 
   const renderUse = useCallback(
     ({ item: use }) => (

@@ -7,14 +7,20 @@ const CATALOG_LANGUAGE = 'es';
 
 const getCropSortKey = memoize(toSortKey);
 
+const getCropName = ({ cropName, cropNameEn }, language) =>
+  getLocalizedName({ name: cropName, nameEn: cropNameEn }, language);
+
+/** Orders uses or residue limits by the name of their crop in `language`. */
+export const sortByCropName = (rows, language) =>
+  sortBy(rows, (row) => getCropSortKey(getCropName(row, language)));
+
 /** Returns uses or residue limits with their crops named and ordered in `language`. */
 export const localizeCropRows = (rows, language) => {
   if (language === CATALOG_LANGUAGE) return rows;
-  const localizedRows = rows.map((row) => ({
+  return sortByCropName(rows, language).map((row) => ({
     ...row,
-    cropName: getLocalizedName({ name: row.cropName, nameEn: row.cropNameEn }, language),
+    cropName: getCropName(row, language),
   }));
-  return sortBy(localizedRows, ({ cropName }) => getCropSortKey(cropName));
 };
 
 /**
