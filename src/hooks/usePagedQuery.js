@@ -6,16 +6,18 @@ const PAGE_SIZE = 40;
 const flattenPages = ({ pages }) => pages.flat();
 
 /**
- * Reads a long list through `fetchPage({limit, offset})`.
+ * Reads a long list through `fetchPage({limit, offset, previousRow})`.
  * @returns {{query: object, loadNextPage: Function}} `query.data` holds the rows read so far.
  */
 export const usePagedQuery = (queryKey, fetchPage, options) => {
   const query = useInfiniteQuery({
     queryKey,
-    queryFn: ({ pageParam: offset }) => fetchPage({ limit: PAGE_SIZE, offset }),
-    initialPageParam: 0,
+    queryFn: ({ pageParam }) => fetchPage({ limit: PAGE_SIZE, ...pageParam }),
+    initialPageParam: { offset: 0 },
     getNextPageParam: (lastPage, pages) =>
-      lastPage.length === PAGE_SIZE ? pages.length * PAGE_SIZE : undefined,
+      lastPage.length === PAGE_SIZE
+        ? { offset: pages.length * PAGE_SIZE, previousRow: lastPage.at(-1) }
+        : undefined,
     select: flattenPages,
     ...options,
   });

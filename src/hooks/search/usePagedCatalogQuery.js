@@ -1,7 +1,7 @@
 import { useAppContext } from '../useAppContext.js';
 import { usePagedQuery } from '../usePagedQuery.js';
 
-/** `usePagedQuery` over `fetchPage(catalogDatabase, {limit, offset})`. */
+/** `usePagedQuery` over `fetchPage(catalogDatabase, page)`. */
 export const usePagedCatalogQuery = (key, fetchPage, options) => {
   const { catalog } = useAppContext();
   return usePagedQuery(

@@ -2,10 +2,15 @@ import { empty, join, raw, sqltag as sql } from 'sql-template-tag';
 import { hasUseCondition } from '../../domain/search/productFilter.js';
 import {
   buildLeadingRowsSql,
+  buildPageSql,
   HAS_USE_TABLE_COLUMN,
+  inlineInteger,
   queryProductPage,
   runQuery,
 } from '../search/searchSql.js';
+
+/** A list this long is dense enough that scanning the products soon fills a page. */
+const MIN_KEYSET_OFFSET = 400;
 
 const buildFacetCondition = (columnName, values) =>
   sql`(${join(
@@ -44,17 +49,22 @@ const hasOnlyFacetFields = (filter) =>
   !hasUseCondition(filter) &&
   !Object.keys(RECORD_CONDITIONS).some((field) => filter[field]?.length);
 
+/** Builds the condition on `recordListings` joined to `facets` that a record matches `filter`. */
+const buildFilterCondition = (filter) => {
+  const useCondition = hasUseCondition(filter)
+    ? sql`AND recordId IN (SELECT recordId FROM uses WHERE ${joinConditions(USE_CONDITIONS, filter)})`
+    : empty;
+  return sql`${joinConditions(FACET_CONDITIONS, filter)}
+    AND ${joinConditions(RECORD_CONDITIONS, filter)} ${useCondition}`;
+};
+
 /** Builds the FROM and WHERE clauses of the `recordListings` rows that match `filter`. */
 const buildListingsSql = (filter) => {
   // The left table is read first: the facets, unless another field names the few records to test.
   const tables = hasOnlyFacetFields(filter)
     ? 'facets CROSS JOIN recordListings'
     : 'recordListings CROSS JOIN facets';
-  const useCondition = hasUseCondition(filter)
-    ? sql`AND recordId IN (SELECT recordId FROM uses WHERE ${joinConditions(USE_CONDITIONS, filter)})`
-    : empty;
-  return sql`FROM ${raw(tables)} USING (facetId) WHERE ${joinConditions(FACET_CONDITIONS, filter)}
-    AND ${joinConditions(RECORD_CONDITIONS, filter)} ${useCondition}`;
+  return sql`FROM ${raw(tables)} USING (facetId) WHERE ${buildFilterCondition(filter)}`;
 };
 
 /** Selects `columnName` of a record's first matching use, when the filter's `field` constrains it. */
@@ -77,17 +87,35 @@ export const countFilteredProducts = async (catalog, filter) => {
   return productCount;
 };
 
+/** The first n products of a list belong to its first n records in `listOrder`. */
+const selectLeadingProducts = (filter, page) => sql`
+  (SELECT recordId ${buildListingsSql(filter)} ORDER BY listOrder ${buildLeadingRowsSql(page)})
+  CROSS JOIN products USING (recordId)`;
+
+/** After a product without a use table, a list continues in the order of the `products` table. */
+const selectFollowingProducts = (filter, { limit, previousRow }) => sql`
+  (SELECT sortOrder, recordId
+    FROM products CROSS JOIN recordListings USING (recordId) CROSS JOIN facets USING (facetId)
+    WHERE sortOrder > ${inlineInteger(previousRow.sortOrder)} AND recordId NOT IN useTableRecords
+      AND ${buildFilterCondition(filter)}
+    ORDER BY sortOrder ${buildPageSql({ limit })}) AS products`;
+
 /**
- * Returns one `page` of the products that match a `ProductFilter`, those with a use table first.
- * The first n products of a list belong to its first n records in `listOrder`.
+ * Returns one page of the products that match a `ProductFilter`, those with a use table first.
+ * @param {object} catalog - The catalog database.
+ * @param {object} filter - The `ProductFilter`.
+ * @param {{limit: number, offset?: number, previousRow?: object}} page - With `previousRow`, the
+ *   row before `offset`, a deep page does not sort the rows that precede it.
  */
-export const listFilteredProducts = (catalog, filter, page) =>
-  queryProductPage(
+export const listFilteredProducts = (catalog, filter, page) => {
+  const isKeyset = page.offset >= MIN_KEYSET_OFFSET && page.previousRow?.hasUseTable === 0;
+  const selectProducts = isKeyset ? selectFollowingProducts : selectLeadingProducts;
+  return queryProductPage(
     catalog,
     sql`SELECT sortOrder, ${HAS_USE_TABLE_COLUMN}, NULL AS matchRank,
       ${selectMatchedUse('cropId', 'cropIds', filter)} AS cropId,
       ${selectMatchedUse('pestId', 'pestIds', filter)} AS pestId
-    FROM (SELECT recordId ${buildListingsSql(filter)} ORDER BY listOrder ${buildLeadingRowsSql(page)})
-    CROSS JOIN products USING (recordId)`,
-    page,
+    FROM ${selectProducts(filter, page)}`,
+    isKeyset ? { limit: page.limit } : page,
   );
+};

@@ -146,3 +146,17 @@ test('a filter with every field at its limit stays within the SQL variable limit
 test.each(MAIN_PRODUCT_TYPES)('the type %s has products', async (type) => {
   expect(await countFilteredProducts(catalog, { types: [type] })).toBeGreaterThan(0);
 });
+
+test.each([
+  { types: ['herbicide'], toxCategories: ['blue', 'red'] },
+  { ingredientIds: ['glifosato', 'mancozeb'] },
+])('the pages of %j, each read after the previous one, form the whole list', async (filter) => {
+  const expectedRows = await listFilteredProducts(catalog, filter, ALL_ROWS);
+  const rows = [];
+  for (let offset = 0; offset <= expectedRows.length; offset += 100) {
+    const page = { limit: 100, offset, previousRow: rows.at(-1) };
+    rows.push(...(await listFilteredProducts(catalog, filter, page)));
+  }
+  expect(expectedRows.length).toBeGreaterThan(600);
+  expect(rows).toEqual(expectedRows);
+});
