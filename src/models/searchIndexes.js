@@ -34,10 +34,11 @@ const ENTITY_WORD_STATEMENTS = [
 ];
 
 const buildTrigramInsert = (kind) => `INSERT INTO searchTrigrams
-  SELECT substr(searchKey, position, 3) AS trigram, '${kind}', group_concat(DISTINCT blockId)
-  FROM searchBlocks CROSS JOIN sortedKeys USING (keyKind) CROSS JOIN keyPositions
-  WHERE keyKind = '${kind}' AND searchKey BETWEEN firstKey AND lastKey
-    AND position <= length(searchKey) - 2
+  SELECT trigram, '${kind}', group_concat(blockId)
+  FROM (SELECT DISTINCT blockId, substr(searchKey, position, 3) AS trigram
+    FROM searchBlocks CROSS JOIN sortedKeys USING (keyKind) CROSS JOIN keyPositions
+    WHERE keyKind = '${kind}' AND searchKey BETWEEN firstKey AND lastKey
+      AND position <= length(searchKey) - 2)
   GROUP BY trigram`;
 
 /**

@@ -19,12 +19,13 @@ const findValueProblem = (value, column) => {
   return null;
 };
 
-/** Returns why `row` is invalid for `columns`, or null. */
-const findRowProblem = (row, columns) => {
+/** Returns why `row` is invalid for `columns`, or null. A value that `validRow` shares is valid. */
+const findRowProblem = (row, columns, validRow) => {
   if (!Array.isArray(row) || row.length !== columns.length) {
     return `expected an array of ${columns.length} values`;
   }
   for (let index = 0; index < columns.length; index += 1) {
+    if (validRow && row[index] === validRow[index]) continue;
     const problem = findValueProblem(row[index], columns[index]);
     if (problem) return `${columns[index].name} ${JSON.stringify(row[index])} ${problem}`;
   }
@@ -64,7 +65,7 @@ const createRowChecks = (tables, tableName) => {
   }));
   const uniqueKeys = columns.filter((column) => column.isUnique).map((column) => [column.name]);
   return [
-    (row) => findRowProblem(row, columns),
+    (row, previousRow) => findRowProblem(row, columns, previousRow),
     ...[primaryKey, ...uniqueKeys].map((keyNames) =>
       createDuplicateFinder(keyNames, Object.keys(columnsByName)),
     ),
@@ -96,7 +97,7 @@ export const validateCatalog = async (tables, afterBatch = noop) => {
     for (let index = 0; index < rows.length; index += 1) {
       if (index % ROWS_PER_BATCH === 0) await afterBatch();
       for (const checkRow of rowChecks) {
-        const problem = checkRow(rows[index]);
+        const problem = checkRow(rows[index], rows[index - 1]);
         if (problem) throw new Error(`Catalog row ${tableName}[${index}]: ${problem}`);
       }
     }
