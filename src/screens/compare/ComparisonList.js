@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { memo, useState } from 'react';
+import { memo, useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
@@ -15,57 +15,78 @@ import ComparisonRow, { CELL_PADDING } from './ComparisonRow.js';
 
 /** The aligned rows of two products. Residue limits come last, and load after the first pass. */
 const ComparisonList = ({ firstProduct, secondProduct, cropId, pestId }) => {
-  const styles = useStyles(createStyles);
   const translator = useTranslation();
   const [expandedSections, setExpandedSections] = useState([]);
   const isFirstPass = useIsFirstPass();
-  const products = [firstProduct, secondProduct];
+  const products = useMemo(() => [firstProduct, secondProduct], [firstProduct, secondProduct]);
+  const productItems = useMemo(
+    () => buildProductItems(translator, products, { cropId, pestId, expandedSections }),
+    [translator, products, cropId, pestId, expandedSections],
+  );
+
   const limitQueries = [
     useResidueLimits(firstProduct.id, { enabled: !isFirstPass }),
     useResidueLimits(secondProduct.id, { enabled: !isFirstPass }),
   ];
   const incompleteQuery = limitQueries.find(({ isSuccess }) => !isSuccess);
   const limitLists = limitQueries.map(({ data }) => data);
-  const itemOptions = { cropId, pestId, expandedSections };
-  const items = [
-    ...buildProductItems(translator, products, itemOptions),
-    ...(incompleteQuery ? [] : buildResidueItems(translator, limitLists, itemOptions)),
-  ];
+  const residueItems = incompleteQuery
+    ? []
+    : buildResidueItems(translator, limitLists, { cropId, expandedSections });
 
-  const itemRenderers = {
-    row: ({ rowProps }) => <ComparisonRow products={products} {...rowProps} />,
-    title: ({ title, cropCount }) => (
-      <View style={styles.strip}>
-        <SectionStrip title={title} trailingText={cropCount} />
-      </View>
-    ),
-    note: ({ note }) => (
-      <AppText color='muted' style={styles.note}>
-        {note}
-      </AppText>
-    ),
-    expand: ({ name, cropCount }) => (
-      <Button
-        variant='text'
-        icon={ChevronDown}
-        label={translator.t('compare_show_all', { count: cropCount })}
-        onPress={() => setExpandedSections([...expandedSections, name])}
-        testID='ExpandSectionButton'
+  const renderItem = useCallback(
+    ({ item }) => (
+      <ComparisonItem
+        item={item}
+        products={products}
+        onExpand={() => setExpandedSections((names) => [...names, item.name])}
       />
     ),
-  };
+    [products],
+  );
 
   return (
     <FlashList
       tabIndex={0}
-      data={items}
+      data={[...productItems, ...residueItems]}
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}
-      renderItem={({ item }) => itemRenderers[item.type](item)}
+      renderItem={renderItem}
       ListFooterComponent={incompleteQuery && <QueryBoundary query={incompleteQuery} />}
       testID='ComparisonList'
     />
   );
+};
+
+const ComparisonItem = ({ item, products, onExpand }) => {
+  const styles = useStyles(createStyles);
+  const { t } = useTranslation();
+  switch (item.type) {
+    case 'row':
+      return <ComparisonRow products={products} {...item.rowProps} />;
+    case 'title':
+      return (
+        <View style={styles.strip}>
+          <SectionStrip title={item.title} trailingText={item.cropCount} />
+        </View>
+      );
+    case 'note':
+      return (
+        <AppText color='muted' style={styles.note}>
+          {item.note}
+        </AppText>
+      );
+    default:
+      return (
+        <Button
+          variant='text'
+          icon={ChevronDown}
+          label={t('compare_show_all', { count: item.cropCount })}
+          onPress={onExpand}
+          testID='ExpandSectionButton'
+        />
+      );
+  }
 };
 
 const createStyles = (theme) => ({
