@@ -2,7 +2,7 @@ import intersection from 'lodash-es/intersection.js';
 import uniq from 'lodash-es/uniq.js';
 import { PRODUCT_TYPES, USE_SCOPES } from '../catalog/constants.js';
 import { formatNumber } from '../numbers.js';
-import { getLocalizedName } from '../search/entityLabels.js';
+import { getCropName } from './localizeProduct.js';
 
 /** Joins the parts that are present with `separator`. */
 export const joinParts = (parts, separator = ' · ') => parts.filter(Boolean).join(separator);
@@ -77,5 +77,5 @@ export const formatPestNames = ({ t }, uses) => {
 };
 
 /** Returns the crop, in `language`, and the pest of a catalog use row. */
-export const formatUseName = ({ cropName, cropNameEn, pestName }, language) =>
-  joinParts([getLocalizedName({ name: cropName, nameEn: cropNameEn }, language), pestName]);
+export const formatUseName = (use, language) =>
+  joinParts([getCropName(use, language), use.pestName]);

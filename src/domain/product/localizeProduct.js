@@ -7,7 +7,8 @@ const CATALOG_LANGUAGE = 'es';
 
 const getCropSortKey = memoize(toSortKey);
 
-const getCropName = ({ cropName, cropNameEn }, language) =>
+/** Returns the name in `language` of the crop of a use or a residue limit. */
+export const getCropName = ({ cropName, cropNameEn }, language) =>
   getLocalizedName({ name: cropName, nameEn: cropNameEn }, language);
 
 /** Orders uses or residue limits by the name of their crop in `language`. */

@@ -10,7 +10,7 @@ import TextField from '../../components/TextField.js';
 import { showToast } from '../../components/ToastHost.js';
 import { describePreset, presetFormSchema } from '../../domain/dose/presets.js';
 import { joinParts } from '../../domain/product/formatProduct.js';
-import { getLocalizedName } from '../../domain/search/entityLabels.js';
+import { getCropName } from '../../domain/product/localizeProduct.js';
 import { useCreatePreset } from '../../hooks/calculator/usePresets.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 
@@ -18,8 +18,7 @@ import { useTranslation } from '../../hooks/useTranslation.js';
 const SavePresetButton = ({ form, selection, use }) => {
   const { t, language } = useTranslation();
   const [inputs, setInputs] = useState(null);
-  const cropName =
-    use && getLocalizedName({ name: use.cropName, nameEn: use.cropNameEn }, language);
+  const cropName = use && getCropName(use, language);
 
   // The panel's KeyboardAvoidingView ignores a keyboard that is already open when it mounts.
   const openPanel = (parsedInputs) => {
