@@ -52,6 +52,10 @@ export const useUserQuery = (key, fetchData, options) => {
   return useQuery({ queryKey: ['user', ...key], queryFn: () => fetchData(context), ...options });
 };
 
+/** Refetches the user queries whose key starts with `key`. */
+export const invalidateUserQueries = (queryClient, key) =>
+  queryClient.invalidateQueries({ queryKey: ['user', ...key] });
+
 /**
  * Runs `writeData(context, variables)`, then refetches the user queries whose key starts with
  * `options.invalidates` (all of them by default).
@@ -61,7 +65,7 @@ export const useUserMutation = (writeData, { invalidates = [], ...options } = {}
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (variables) => writeData(context, variables),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: ['user', ...invalidates] }),
+    onSuccess: () => invalidateUserQueries(queryClient, invalidates),
     ...options,
   });
 };

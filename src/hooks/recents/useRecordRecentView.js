@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useQueryClient } from '@tanstack/react-query';
 import noop from 'lodash-es/noop.js';
 import { recordRecentView } from '../../services/recents/recentViews.js';
+import { invalidateUserQueries } from '../queries.js';
 import { useAppContext } from '../useAppContext.js';
 
 /**
@@ -14,7 +15,7 @@ export const useRecordRecentView = (productId) => {
   useEffect(() => {
     const recordView = async () => {
       await recordRecentView(context, productId);
-      await queryClient.invalidateQueries({ queryKey: ['user', 'recents'] });
+      await invalidateUserQueries(queryClient, ['recents']);
     };
     // The timer lets the product paint first. It is not cleared, so a brief view counts too.
     if (productId) setTimeout(() => recordView().catch(noop), 0);
