@@ -1,7 +1,8 @@
 import { memo } from 'react';
-import { TextInput, useWindowDimensions, View } from 'react-native';
+import { TextInput, View } from 'react-native';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow.js';
 import { useStyles, useTheme } from '../hooks/useTheme.js';
 import { useTranslation } from '../hooks/useTranslation.js';
 import Icon from './Icon.js';
@@ -16,8 +17,7 @@ const SearchField = ({ value, onChangeText, placeholder, ...inputProps }) => {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_WIDTH_FOR_PLACEHOLDER;
+  const isNarrow = useIsNarrowWindow(MIN_WIDTH_FOR_PLACEHOLDER);
   return (
     <View style={styles.box}>
       <Icon icon={Search} color='muted' size={20} />

@@ -1,9 +1,10 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Icon from '../../components/Icon.js';
 import Touchable from '../../components/Touchable.js';
 import { MAIN_PRODUCT_TYPES } from '../../domain/catalog/constants.js';
 import { useCatalogNavigation } from '../../hooks/search/useCatalogNavigation.js';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow.js';
 import { useStyles } from '../../hooks/useTheme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { TYPE_ICONS } from './typeIcons.js';
@@ -16,8 +17,7 @@ const TypeChips = () => {
   const styles = useStyles(createStyles);
   const { t } = useTranslation();
   const { openEntity } = useCatalogNavigation();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_THREE_COLUMN_WIDTH;
+  const isNarrow = useIsNarrowWindow(MIN_THREE_COLUMN_WIDTH);
   return (
     <View style={styles.grid}>
       {MAIN_PRODUCT_TYPES.map((type) => (
