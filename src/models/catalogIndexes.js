@@ -5,7 +5,7 @@ import { SEARCH_INDEX_STATEMENTS } from './searchIndexes.js';
  * The `user_version` of a catalog database. Increment it on any change to the statements below, so
  * that a catalog stored by an earlier build is indexed again.
  */
-export const CATALOG_INDEX_VERSION = 1;
+export const CATALOG_INDEX_VERSION = 2;
 
 /** The statements that index a catalog database, run after its rows are inserted. */
 export const CATALOG_INDEX_STATEMENTS = [

@@ -50,6 +50,7 @@ const REGISTRATION_LISTING_STATEMENTS = [
   ) WITHOUT ROWID`,
   `INSERT INTO registrationListings SELECT registrationKey, listOrder, recordId
   FROM records JOIN recordListings ON recordId = id WHERE registrationKey IS NOT NULL`,
+  'CREATE INDEX registrationListingsByOrder ON registrationListings (listOrder)',
 ];
 
 /** Few records have a use table, so a lookup here is much cheaper than one in `records`. */

@@ -44,6 +44,7 @@ const buildTrigramInsert = (kind) => `INSERT INTO searchTrigrams
 /**
  * A trigram index of every searchable key. A block is a range of consecutive keys of one kind.
  * Listing blocks instead of keys halves the index. `blockIds` is a comma-separated list.
+ * One test of `joinedKeys` rejects a block without reading its rows.
  */
 const TRIGRAM_STATEMENTS = [
   `CREATE TABLE sortedKeys AS
@@ -55,11 +56,13 @@ const TRIGRAM_STATEMENTS = [
     blockId INTEGER PRIMARY KEY,
     keyKind TEXT NOT NULL,
     firstKey TEXT NOT NULL,
-    lastKey TEXT NOT NULL
+    lastKey TEXT NOT NULL,
+    joinedKeys TEXT NOT NULL
   )`,
-  `INSERT INTO searchBlocks (keyKind, firstKey, lastKey)
-  SELECT keyKind, min(searchKey), max(searchKey) FROM sortedKeys
+  `INSERT INTO searchBlocks (keyKind, firstKey, lastKey, joinedKeys)
+  SELECT keyKind, min(searchKey), max(searchKey), group_concat(searchKey, ' ') FROM sortedKeys
   GROUP BY keyKind, rowid / ${KEYS_PER_BLOCK} ORDER BY 1, 2`,
+  'CREATE INDEX searchBlocksByKind ON searchBlocks (keyKind)',
   'CREATE INDEX sortedKeysByKey ON sortedKeys (keyKind, searchKey)',
   `CREATE TABLE searchTrigrams (
     trigram TEXT NOT NULL,

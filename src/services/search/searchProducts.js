@@ -1,6 +1,7 @@
 import { sqltag as sql } from 'sql-template-tag';
 import { MIN_QUERY_LENGTH, parseSearchQuery } from '../../domain/search/searchQuery.js';
 import { NO_USE_COLUMNS } from './matchedUse.js';
+import { buildNumberPrefixSearch, selectByNumberPrefix } from './numberPrefixMatches.js';
 import { selectByOtherFields } from './otherFieldMatches.js';
 import { planSearch } from './searchPlan.js';
 import {
@@ -17,13 +18,6 @@ import { buildSubstringSql, canContainKey } from './substringIndex.js';
 const selectByNamePrefix = ({ key }) => sql`SELECT sortOrder, ${HAS_USE_TABLE_COLUMN},
     ${buildPrefixRankSql('searchKey', key)} AS matchRank, ${NO_USE_COLUMNS}
   FROM products WHERE ${buildPrefixSql('searchKey', key)}`;
-
-const selectByNumberPrefix = ({ key }, page) => sql`SELECT sortOrder, ${HAS_USE_TABLE_COLUMN},
-    matchRank, ${NO_USE_COLUMNS}
-  FROM (SELECT recordId, ${buildPrefixRankSql('registrationKey', key)} AS matchRank
-    FROM registrationListings WHERE ${buildPrefixSql('registrationKey', key)}
-    ORDER BY matchRank, listOrder ${buildLeadingRowsSql(page)})
-  CROSS JOIN products USING (recordId)`;
 
 const selectByName = (query, { blockLists }) => sql`SELECT sortOrder, ${HAS_USE_TABLE_COLUMN},
     ${buildRankSql(query)} AS matchRank, ${NO_USE_COLUMNS}
@@ -42,17 +36,20 @@ const selectByAnyField = (query, plan, page) => {
 };
 
 const selectMatches = (query, plan, page) => {
-  if (query.isNumberPrefix) return selectByNumberPrefix(query, page);
+  if (query.isNumberPrefix) return selectByNumberPrefix(query, plan, page);
   if (plan.prefixKinds.includes('product')) return selectByNamePrefix(query);
   return selectByAnyField(query, plan, page);
 };
 
-/** Builds the prefix search of products for `planSearch`. */
-export const buildProductPrefixSearch = ({ key }, page) => ({
+const buildNamePrefixSearch = ({ key }, page) => ({
   kind: 'product',
   matches: sql`SELECT 1 FROM products WHERE ${buildPrefixSql('searchKey', key)}`,
   page,
 });
+
+/** Builds the prefix search of products for `planSearch`. */
+export const buildProductPrefixSearch = (query, page) =>
+  query.isNumberPrefix ? buildNumberPrefixSearch(query) : buildNamePrefixSearch(query, page);
 
 /** Returns one `page` of the products that match a parsed `query`, given its `SearchPlan`. */
 export const findProducts = (catalog, query, plan, page) =>

@@ -54,13 +54,15 @@ const getKeySource = (kind) => {
 
 /**
  * Builds the FROM and WHERE clauses of the rows of `kind` whose key contains `key`. A key shorter
- * than a trigram scans them all.
+ * than a trigram tests every block of `kind`.
  */
 export const buildSubstringSql = (blockLists, kind, key) => {
   const [tableName, columnName, condition] = getKeySource(kind);
-  const source = isIndexed(key)
-    ? `searchBlocks CROSS JOIN ${tableName} ON ${columnName} BETWEEN firstKey AND lastKey
-      AND blockId IN (${getBlockIds(blockLists, kind, key)})`
-    : tableName;
-  return sql`FROM ${raw(`${source} WHERE ${condition}`)} AND instr(${raw(columnName)}, ${key})`;
+  const blockCondition = isIndexed(key)
+    ? `blockId IN (${getBlockIds(blockLists, kind, key)})`
+    : `keyKind = '${kind}'`;
+  return sql`FROM searchBlocks
+    CROSS JOIN ${raw(tableName)} ON ${raw(columnName)} BETWEEN firstKey AND lastKey
+    WHERE ${raw(blockCondition)} AND instr(joinedKeys, ${key})
+      AND ${raw(condition)} AND instr(${raw(columnName)}, ${key})`;
 };

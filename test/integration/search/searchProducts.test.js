@@ -107,6 +107,34 @@ describe('registration numbers', () => {
     );
   });
 
+  test('a page of a number prefix equals a plain ranking of every number', async () => {
+    const products = await catalog.query(`SELECT products.id, registrationKey
+      FROM products JOIN records ON records.id = recordId WHERE registrationKey GLOB 'rsco*'
+      ORDER BY hasUseTable DESC, sortOrder`);
+    const prefixes = fc
+      .tuple(fc.noBias(fc.nat(products.length - 1)), fc.integer({ min: 4, max: 24 }))
+      .map(([index, length]) => products[index].registrationKey.slice(0, length));
+
+    await fc.assert(
+      fc.asyncProperty(prefixes, fc.constantFrom(0, 7, 700), async (prefix, offset) => {
+        const expectedProducts = sortBy(
+          products.filter(({ registrationKey }) => registrationKey.startsWith(prefix)),
+          ({ registrationKey }) => registrationKey !== prefix,
+        ).slice(offset, offset + 7);
+        const page = await searchProducts(catalog, prefix, { limit: 7, offset });
+        expect(getIds(page)).toEqual(getIds(expectedProducts));
+      }),
+      {
+        seed: 6,
+        numRuns: 60,
+        examples: [
+          ['rsco', 0],
+          ['rscoinac', 700],
+        ],
+      },
+    );
+  });
+
   test.each(['RSCO-FUMI-0401', 'fumi 0401'])('every result for %s says Danger', async (text) => {
     const categories = getDistinctValues(await findProducts(text), 'toxCategory');
     expect(uniq(categories.map(getSignalWord))).toEqual(['danger']);
