@@ -3,7 +3,7 @@ import { findElement, renderApp } from './appDriver.js';
 
 test.each([
   { fontScale: 1, columnCount: 3, expectedMinWidth: '31%' },
-  { fontScale: 1.5, columnCount: 2, expectedMinWidth: '48%' },
+  { fontScale: 1.5, columnCount: 2, expectedMinWidth: '48.5%' },
 ])(
   "at font scale $fontScale, Home's product types form $columnCount columns",
   async ({ fontScale, expectedMinWidth }) => {

@@ -36,7 +36,7 @@ const TypeChips = () => {
 };
 
 const createStyles = (theme) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: 8 },
   chip: {
     flexGrow: 1,
     minWidth: '31%',
@@ -48,7 +48,7 @@ const createStyles = (theme) => ({
     borderRadius: theme.radius,
     backgroundColor: theme.colors.card,
   },
-  wideChip: { minWidth: '48%' },
+  wideChip: { flexGrow: 0, minWidth: '48.5%' },
 });
 
 export default TypeChips;
