@@ -30,14 +30,17 @@ export const normalizeAmount = (amount) => {
   return { value: baseValue.div(UNITS[unit].factor).toFixed(), unit };
 };
 
-/** Formats `value` with two decimal places, or two significant digits when it is below 0.01. */
-export const formatRoundedNumber = (value) => {
+/** Rounds `value` to two decimal places, or to two significant digits when it is below 0.01. */
+export const roundForDisplay = (value) => {
   const decimal = new Decimal(value);
   const rounded = decimal.lt(MIN_ROUNDED_VALUE)
     ? decimal.prec(SMALL_VALUE_SIGNIFICANT_DIGITS)
     : decimal.round(DISPLAY_DECIMAL_PLACES);
-  return formatNumber(rounded.toFixed());
+  return rounded.toFixed();
 };
+
+/** Formats `value` as rounded by `roundForDisplay`. */
+export const formatRoundedNumber = (value) => formatNumber(roundForDisplay(value));
 
 /** Formats an `Amount` for display: 0.00375 L gives `3.75 mL`. */
 export const formatAmount = (amount) => {

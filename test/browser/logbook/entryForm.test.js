@@ -166,6 +166,14 @@ test('closing an unchanged form does not ask', async () => {
   expect(await page.getByTestId('ConfirmPanel').count()).toBe(0);
 });
 
+test('a non-terminating total is pre-filled with two decimal places', async () => {
+  const amounts = { dose: '1', doseUnit: 'mL/33kg', liveWeightKg: '264', waterL: null };
+  const page = await openStoredEntry({ ...CATTLE_COLUMNS, ...amounts });
+  await pressButton(page, 'Edit entry');
+  await fillInputs(page, { AreaInput: '5', LiveWeightInput: '400' });
+  expect(await getVisible(page, 'TotalInput').inputValue()).toBe('60.61');
+});
+
 test('the recalculation of a stored total is announced', async () => {
   const page = await openStoredEntry({ dose: '1.5', treatedQuantity: '4', totalProduct: '6' });
   await pressButton(page, 'Edit entry');
