@@ -97,6 +97,17 @@ const buildProductColumns = (index, random) => ({
   ...(index % 10 === 9 && CATTLE_COLUMNS),
 });
 
+/** Builds amounts that agree with the dose of `product`: whole animals, or quarters of a hectare. */
+const buildAmountColumns = (product, entryIndex) => {
+  const count = (entryIndex % 400) + 1;
+  const areaHa = count / 4;
+  const amounts =
+    product.treatedUnit === 'head'
+      ? { treatedQuantity: count, totalProduct: count * 8, waterL: count * 4 }
+      : { treatedQuantity: areaHa, totalProduct: areaHa * 1.5, waterL: areaHa * 200 };
+  return mapValues(amounts, String);
+};
+
 /**
  * Builds a reproducible logbook, `{clients, sites, entries}`. The entries are spread evenly over the
  * `dayCount` days that end on `lastDate`.
@@ -122,9 +133,10 @@ export const buildLogbook = ({
   const entries = times(entryCount, (index) => {
     const site = pickRandom(sites, random);
     const ageDays = Math.floor(((entryCount - 1 - index) * dayCount) / entryCount);
-    const areaHa = ((index % 400) + 1) / 4;
+    const product = pickRandom(products, random);
     return buildEntry({
-      ...pickRandom(products, random),
+      ...product,
+      ...buildAmountColumns(product, index),
       id: `entry-${index + 1}`,
       clientId: site.clientId,
       siteId: random() < 0.05 ? null : site.id,
@@ -132,9 +144,6 @@ export const buildLogbook = ({
       endTime: pickRandom([null, '09:30', '18:00'], random),
       pestText: 'Plaga ficticia',
       applicator: 'Cuadrilla 1',
-      treatedQuantity: String(areaHa),
-      totalProduct: String(areaHa * 1.5),
-      waterL: String(areaHa * 200),
       notes: pickRandom([null, `Viento ligero, sin lluvia. Orden ${index + 1}.`], random),
     });
   });

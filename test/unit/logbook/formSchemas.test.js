@@ -3,7 +3,7 @@ import { decodeMessage } from '../../../src/domain/formFields.js';
 import { clientFormSchema, createEntrySchema } from '../../../src/domain/logbook/formSchemas.js';
 import { getEditEntryValues } from '../../../src/domain/logbook/initialFormValues.js';
 import { entryRowSchema } from '../../../src/domain/logbook/rowSchemas.js';
-import { buildEntry } from '../../support/logbookFactory.js';
+import { buildEntry, buildLogbook } from '../../support/logbookFactory.js';
 
 const TODAY = '2027-01-05';
 
@@ -76,4 +76,11 @@ describe('for any accepted input', () => {
       expect(parseValues(getEditEntryValues(columns)).data).toEqual(columns);
     });
   });
+});
+
+test('the entry form accepts every seeded entry', () => {
+  const { entries } = buildLogbook({ entryCount: 60, lastDate: TODAY });
+  expect(entries.flatMap((entry) => listErrors(parseValues(getEditEntryValues(entry))))).toEqual(
+    [],
+  );
 });
