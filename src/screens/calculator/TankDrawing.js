@@ -14,12 +14,15 @@ const LIQUID_MIN_HEIGHT = 3;
 const OUTLINE_PATH =
   'M9 9h22a8 8 0 0 1 8 8v30a8 8 0 0 1-8 8H9a8 8 0 0 1-8-8V17a8 8 0 0 1 8-8zM13 9V3h14v6M11 3h18';
 
+/** Rounds to whole units, so that an invisible change of `fillRatio` redraws no slot. */
+const toLiquidHeight = (fillRatio) =>
+  Math.max(Math.round(fillRatio * LIQUID_MAX_HEIGHT), LIQUID_MIN_HEIGHT);
+
 /**
  * Draws `count` tanks filled to `fillRatio`, the last one to `lastFillRatio`. Beyond
  * `MAX_SLOT_COUNT`, an ellipsis stands for the tanks before the last.
  */
 const TankDrawing = ({ count, fillRatio, lastFillRatio = fillRatio }) => {
-  const { colors } = useTheme();
   const slotCount = Math.min(count, MAX_SLOT_COUNT);
   const lastIndex = slotCount - 1;
   const ellipsisIndex = count > MAX_SLOT_COUNT ? lastIndex - 1 : null;
@@ -33,22 +36,35 @@ const TankDrawing = ({ count, fillRatio, lastFillRatio = fillRatio }) => {
         preserveAspectRatio='xMinYMid meet'
       >
         {range(slotCount).map((index) => (
-          <G key={index} transform={`translate(${index * SLOT_WIDTH} 0)`}>
-            {index === ellipsisIndex ? (
-              [10, 20, 30].map((x) => <Circle key={x} cx={x} cy={32} r={2.5} fill={colors.muted} />)
-            ) : (
-              <Tank fillRatio={index === lastIndex ? lastFillRatio : fillRatio} />
-            )}
-          </G>
+          <MemoizedSlot
+            key={index}
+            index={index}
+            isEllipsis={index === ellipsisIndex}
+            liquidHeight={toLiquidHeight(index === lastIndex ? lastFillRatio : fillRatio)}
+          />
         ))}
       </Svg>
     </View>
   );
 };
 
-const Tank = ({ fillRatio }) => {
+const Slot = ({ index, isEllipsis, liquidHeight }) => {
   const { colors } = useTheme();
-  const height = Math.max(fillRatio * LIQUID_MAX_HEIGHT, LIQUID_MIN_HEIGHT);
+  return (
+    <G transform={`translate(${index * SLOT_WIDTH} 0)`}>
+      {isEllipsis ? (
+        [10, 20, 30].map((x) => <Circle key={x} cx={x} cy={32} r={2.5} fill={colors.muted} />)
+      ) : (
+        <Tank liquidHeight={liquidHeight} />
+      )}
+    </G>
+  );
+};
+
+const MemoizedSlot = memo(Slot);
+
+const Tank = ({ liquidHeight }) => {
+  const { colors } = useTheme();
   return (
     <>
       <Path
@@ -61,9 +77,9 @@ const Tank = ({ fillRatio }) => {
       />
       <Rect
         x={5}
-        y={LIQUID_BOTTOM - height}
+        y={LIQUID_BOTTOM - liquidHeight}
         width={30}
-        height={height}
+        height={liquidHeight}
         rx={4}
         fill={colors.outline}
       />

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import isEqual from 'lodash-es/isEqual.js';
 import Notice from '../../../components/Notice.js';
@@ -68,7 +68,8 @@ const CalculatedTotal = ({ form, isStored, onOverride }) => {
   const totalProduct = calculated?.value ?? '';
   const totalUnit = calculated?.unit ?? amountUnit;
 
-  useEffect(() => {
+  // A layout effect, so that the total is painted in the same frame as the keystroke.
+  useLayoutEffect(() => {
     if (followsCalculation) applyChanges(form, { totalProduct, totalUnit });
   }, [form, followsCalculation, totalProduct, totalUnit]);
 
