@@ -46,10 +46,23 @@ export const useCatalogPrefetch = () => {
   return (key, fetchData) => queryClient.prefetchQuery(createCatalogQuery(catalog, key, fetchData));
 };
 
+const createUserQuery = (context, key, fetchData) => ({
+  queryKey: ['user', ...key],
+  queryFn: () => fetchData(context),
+});
+
 /** Runs `fetchData(context)`, which reads user data, cached under `['user', ...key]`. */
 export const useUserQuery = (key, fetchData, options) => {
   const context = useAppContext();
-  return useQuery({ queryKey: ['user', ...key], queryFn: () => fetchData(context), ...options });
+  return useQuery({ ...createUserQuery(context, key, fetchData), ...options });
+};
+
+/** Returns `prefetch(key, fetchData, options)`, which fills the cache of a `useUserQuery`. */
+export const useUserPrefetch = () => {
+  const context = useAppContext();
+  const queryClient = useQueryClient();
+  return (key, fetchData, options) =>
+    queryClient.prefetchQuery({ ...createUserQuery(context, key, fetchData), ...options });
 };
 
 /** Refetches the user queries whose key starts with `key`. */

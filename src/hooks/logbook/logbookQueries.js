@@ -1,13 +1,28 @@
-import { useUserMutation, useUserQuery } from '../queries.js';
+import { useIsMutating, useQueryClient } from '@tanstack/react-query';
+import { useUserMutation, useUserPrefetch, useUserQuery } from '../queries.js';
 
 export const LOGBOOK_KEY = 'logbook';
 
+const MUTATION_KEY = [LOGBOOK_KEY];
+const QUERY_FILTER = { queryKey: ['user', LOGBOOK_KEY] };
+/** Long enough for the screen that follows a form to load and finish its transition. */
+const DEFERRED_REFETCH_DELAY_MS = 1000;
+/** Keeps prefetched data from the start of a press until its screen mounts. */
+const PREFETCH_GC_TIME_MS = 1000;
+
 /**
  * A `useUserQuery` that every logbook mutation refetches. Its data is dropped with its last screen,
- * so a reopened screen never starts from an outdated status or outdated form values.
+ * so a reopened form never starts from outdated values.
  */
 export const useLogbookQuery = (key, fetchData, options) =>
   useUserQuery([LOGBOOK_KEY, ...key], fetchData, { gcTime: 0, ...options });
+
+/** Returns `prefetch(key, fetchData)`, which fills the cache of a `useLogbookQuery`. */
+export const useLogbookPrefetch = () => {
+  const prefetch = useUserPrefetch();
+  return (key, fetchData) =>
+    prefetch([LOGBOOK_KEY, ...key], fetchData, { gcTime: PREFETCH_GC_TIME_MS });
+};
 
 /** A `useUserQuery` that an open form reads once: the form's own save does not refetch it. */
 export const useFormQuery = (key, fetchData) =>
@@ -15,8 +30,28 @@ export const useFormQuery = (key, fetchData) =>
 
 /** A `useUserMutation` that refetches the logbook queries. */
 export const useLogbookMutation = (writeData, options) =>
-  useUserMutation(writeData, { invalidates: [LOGBOOK_KEY], ...options });
+  useUserMutation(writeData, { mutationKey: MUTATION_KEY, invalidates: [LOGBOOK_KEY], ...options });
+
+/** Tells whether a `useLogbookMutation` is running. */
+export const useIsLogbookMutating = () => useIsMutating({ mutationKey: MUTATION_KEY }) > 0;
 
 /** A `useLogbookMutation` whose errors the submitting form presents. */
-export const useFormMutation = (writeData) =>
-  useLogbookMutation(writeData, { meta: { isErrorHandled: true } });
+export const useFormMutation = (writeData, options) =>
+  useLogbookMutation(writeData, { meta: { isErrorHandled: true }, ...options });
+
+/**
+ * A `useFormMutation` that resolves once the logbook queries are marked stale, and refetches them
+ * after a delay. Until then, `FreshDataBoundary` hides their data and refetches it on focus.
+ */
+export const useDeferredRefetchMutation = (writeData) => {
+  const queryClient = useQueryClient();
+  const refetchQueries = () => queryClient.refetchQueries({ ...QUERY_FILTER, type: 'active' });
+  return useFormMutation(writeData, {
+    onSuccess: async () => {
+      // A read that started before the write would mark its result as fresh.
+      await queryClient.cancelQueries(QUERY_FILTER);
+      await queryClient.invalidateQueries({ ...QUERY_FILTER, refetchType: 'none' });
+      setTimeout(refetchQueries, DEFERRED_REFETCH_DELAY_MS);
+    },
+  });
+};

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { deleteEntry, getEntry, listEntries, saveEntry } from '../../services/logbook/entries.js';
 import { loadEntryFormValues, loadProductAndCrop } from '../../services/logbook/entryFormData.js';
 import {
@@ -9,6 +10,7 @@ import { useAppContext } from '../useAppContext.js';
 import { usePagedQuery } from '../usePagedQuery.js';
 import {
   LOGBOOK_KEY,
+  useDeferredRefetchMutation,
   useFormMutation,
   useFormQuery,
   useLogbookMutation,
@@ -18,11 +20,18 @@ import {
 /** Pages through `listEntries` for `{clientId, siteId?}`. */
 export const useEntries = (scope, options) => {
   const context = useAppContext();
-  return usePagedQuery(
-    ['user', LOGBOOK_KEY, 'entries', scope],
+  const queryClient = useQueryClient();
+  const queryKey = ['user', LOGBOOK_KEY, 'entries', scope];
+  const pagedQuery = usePagedQuery(
+    queryKey,
     (page) => listEntries(context, { ...scope, ...page }),
     { gcTime: 0, ...options },
   );
+  const loadNextPage = () => {
+    // Appending a page would mark the invalidated earlier pages as fresh.
+    if (!queryClient.getQueryState(queryKey)?.isInvalidated) pagedQuery.loadNextPage();
+  };
+  return { query: pagedQuery.query, loadNextPage };
 };
 
 /** Queries one entry. The data is null when it does not exist. */
@@ -55,7 +64,7 @@ export const useSimilarUnknownCount = (entryId) =>
   );
 
 /** The form mutation that saves an entry. */
-export const useSaveEntry = () => useFormMutation(saveEntry);
+export const useSaveEntry = () => useDeferredRefetchMutation(saveEntry);
 
 /** The form mutation that runs `recordIntervals`. */
 export const useRecordIntervals = () => useFormMutation(recordIntervals);

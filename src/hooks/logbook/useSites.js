@@ -4,8 +4,16 @@ import { toLocalDate } from '../../domain/dates.js';
 import { buildSiteStatuses } from '../../domain/logbook/siteStatus.js';
 import { deleteSite, listSites, saveSite } from '../../services/logbook/sites.js';
 import { getStatusRows } from '../../services/logbook/statusRows.js';
-import { useFormMutation, useLogbookMutation, useLogbookQuery } from './logbookQueries.js';
+import { useAppContext } from '../useAppContext.js';
+import {
+  useFormMutation,
+  useLogbookMutation,
+  useLogbookPrefetch,
+  useLogbookQuery,
+} from './logbookQueries.js';
 import { useNow } from './useNow.js';
+
+const getStatusKey = (clientId, today) => ['status', clientId, today];
 
 /** Queries the sites of a client by name. */
 export const useSites = (clientId) =>
@@ -16,7 +24,7 @@ const useStatusQuery = (clientId, buildStatus) => {
   const now = useNow();
   const today = toLocalDate(now);
   return useLogbookQuery(
-    ['status', clientId, today],
+    getStatusKey(clientId, today),
     ({ userDb }) => getStatusRows(userDb, { today, clientId }),
     {
       select: useCallback((rows) => buildStatus(rows, now), [buildStatus, now]),
@@ -41,6 +49,18 @@ export const useSiteStatus = ({ clientId, siteId }) => {
     [clientId, siteId],
   );
   return useStatusQuery(clientId, buildStatus);
+};
+
+/** Returns `prefetchStatus(clientId)`, after which `useSiteStatuses` has its data at once. */
+export const useStatusPrefetch = () => {
+  const { clock } = useAppContext();
+  const prefetch = useLogbookPrefetch();
+  return (clientId) => {
+    const today = toLocalDate(clock.now());
+    prefetch(getStatusKey(clientId, today), ({ userDb }) =>
+      getStatusRows(userDb, { today, clientId }),
+    );
+  };
 };
 
 /** The form mutation that saves a site. */

@@ -43,7 +43,7 @@ const ClientDetailScreen = ({ navigation, route }) => {
           />
         }
       />
-      <EntryList scope={{ clientId }}>
+      <EntryList scope={{ clientId }} headerQueries={[clientQuery, statusQuery]}>
         <RecordSummary
           name={name}
           subtitle={joinParts([t('logbook_entry_count', { count: entryCount }), notes])}

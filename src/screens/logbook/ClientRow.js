@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import AppText from '../../components/AppText.js';
 import ListRow from '../../components/ListRow.js';
 import { joinParts } from '../../domain/product/formatProduct.js';
+import { useClientPrefetch } from '../../hooks/logbook/useClients.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { CLIENT_KIND_ICONS } from './clientKindIcons.js';
 
@@ -9,6 +10,7 @@ import { CLIENT_KIND_ICONS } from './clientKindIcons.js';
 const ClientRow = ({ client, openSiteCount = 0 }) => {
   const navigation = useNavigation();
   const { t, formatDate } = useTranslation();
+  const prefetchClient = useClientPrefetch();
   return (
     <ListRow
       icon={CLIENT_KIND_ICONS[client.kind]}
@@ -17,6 +19,7 @@ const ClientRow = ({ client, openSiteCount = 0 }) => {
         t('logbook_entry_count', { count: client.entryCount }),
         client.lastEntryDate && formatDate(client.lastEntryDate),
       ])}
+      onPressIn={() => prefetchClient(client.id)}
       onPress={() => navigation.navigate('ClientDetail', { clientId: client.id })}
       testID='ClientRow'
     >

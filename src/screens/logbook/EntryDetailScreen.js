@@ -17,6 +17,7 @@ import { useTranslation } from '../../hooks/useTranslation.js';
 import CatalogStatusText from './CatalogStatusText.js';
 import EntryFacts from './EntryFacts.js';
 import EntryTitle from './EntryTitle.js';
+import FreshDataBoundary from './FreshDataBoundary.js';
 import RecordActions from './RecordActions.js';
 import RecordBoundary from './RecordBoundary.js';
 import RepeatedGroupNotice from './RepeatedGroupNotice.js';
@@ -28,17 +29,18 @@ const EntryDetailScreen = ({ route }) => {
   const entryQuery = useEntry(route.params.entryId);
   return (
     <RecordBoundary query={entryQuery} title={t('logbook_entry')}>
-      {(entry) => <EntryDetail entry={entry} />}
+      {() => <EntryDetail entryQuery={entryQuery} />}
     </RecordBoundary>
   );
 };
 
-const EntryDetail = ({ entry }) => {
+const EntryDetail = ({ entryQuery }) => {
+  const entry = entryQuery.data;
   const { id: entryId, clientId, productId, tradeName } = entry;
   const navigation = useNavigation();
   const { t, formatDate, language } = useTranslation();
   const siteQuery = useSiteStatus(entry);
-  const { data: repeatedGroup } = useRepeatedGroup(entry);
+  const repeatedGroupQuery = useRepeatedGroup(entry);
   const deleteMutation = useDeleteEntry();
   const date = formatDate(entry.date);
 
@@ -59,46 +61,48 @@ const EntryDetail = ({ entry }) => {
           />
         }
       />
-      <ScrollBody>
-        <View>
-          <EntryTitle entry={entry} variant='title' font='bold' role='heading' />
-          <AppText color='muted'>
-            {joinParts([date, entry.endTime, formatCropName(entry, language)])}
-          </AppText>
-          <CatalogStatusText entry={entry} />
-        </View>
-        <QueryBoundary query={siteQuery}>
-          {(site) => site && <SiteCard site={site} showsClient />}
-        </QueryBoundary>
-        <RepeatedGroupNotice previous={repeatedGroup} />
-        <ButtonRow>
-          <Button
-            variant='outlined'
-            isCompact
-            label={t('logbook_view_client')}
-            onPress={() => navigation.popTo('ClientDetail', { clientId })}
-            testID='ViewClientButton'
-          />
-          <Button
-            isCompact
-            icon={Repeat}
-            label={t('logbook_repeat')}
-            onPress={() => navigation.navigate('EntryForm', { entryId, isRepeat: true })}
-            testID='RepeatEntryButton'
-          />
-        </ButtonRow>
-        <SecondPass>
-          <EntryFacts entry={entry} />
-          {productId && !entry.isWithdrawn && (
+      <FreshDataBoundary queries={[entryQuery, siteQuery, repeatedGroupQuery]}>
+        <ScrollBody>
+          <View>
+            <EntryTitle entry={entry} variant='title' font='bold' role='heading' />
+            <AppText color='muted'>
+              {joinParts([date, entry.endTime, formatCropName(entry, language)])}
+            </AppText>
+            <CatalogStatusText entry={entry} />
+          </View>
+          <QueryBoundary query={siteQuery}>
+            {(site) => site && <SiteCard site={site} showsClient />}
+          </QueryBoundary>
+          <RepeatedGroupNotice previous={repeatedGroupQuery.data} />
+          <ButtonRow>
             <Button
               variant='outlined'
-              label={t('logbook_view_product')}
-              onPress={() => navigation.navigate('ProductDetail', { productId })}
-              testID='ViewProductButton'
+              isCompact
+              label={t('logbook_view_client')}
+              onPress={() => navigation.popTo('ClientDetail', { clientId })}
+              testID='ViewClientButton'
             />
-          )}
-        </SecondPass>
-      </ScrollBody>
+            <Button
+              isCompact
+              icon={Repeat}
+              label={t('logbook_repeat')}
+              onPress={() => navigation.navigate('EntryForm', { entryId, isRepeat: true })}
+              testID='RepeatEntryButton'
+            />
+          </ButtonRow>
+          <SecondPass>
+            <EntryFacts entry={entry} />
+            {productId && !entry.isWithdrawn && (
+              <Button
+                variant='outlined'
+                label={t('logbook_view_product')}
+                onPress={() => navigation.navigate('ProductDetail', { productId })}
+                testID='ViewProductButton'
+              />
+            )}
+          </SecondPass>
+        </ScrollBody>
+      </FreshDataBoundary>
     </Screen>
   );
 };

@@ -8,19 +8,25 @@ import { useEntries } from '../../hooks/logbook/useEntries.js';
 import { useIsFirstPass } from '../../hooks/useIsFirstPass.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import EntryRow from './EntryRow.js';
+import FreshDataBoundary from './FreshDataBoundary.js';
 import { LIST_PROPS } from './listProps.js';
 
 const renderEntry = ({ item }) => <EntryRow entry={item} />;
 
-/** The paged entries of `scope` (`{clientId, siteId?}`) below `children`, with the add button. */
-const EntryList = ({ scope, children }) => {
+/**
+ * The paged entries of `scope` (`{clientId, siteId?}`) below `children`, with the add button.
+ * `headerQueries` are the queries whose data `children` show.
+ */
+const EntryList = ({ scope, headerQueries, children }) => {
   const navigation = useNavigation();
   const { t } = useTranslation();
   // The status in `children` fills the first viewport.
   const isFirstPass = useIsFirstPass();
   const { query, loadNextPage } = useEntries(scope, { enabled: !isFirstPass });
+  // The header does not wait for the first page.
+  const queries = query.isPending ? headerQueries : [...headerQueries, query];
   return (
-    <>
+    <FreshDataBoundary queries={queries}>
       <FlashList
         {...LIST_PROPS}
         data={query.isError ? [] : query.data}
@@ -44,7 +50,7 @@ const EntryList = ({ scope, children }) => {
         onPress={() => navigation.navigate('EntryForm', scope)}
         testID='AddEntryButton'
       />
-    </>
+    </FreshDataBoundary>
   );
 };
 

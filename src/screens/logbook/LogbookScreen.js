@@ -22,6 +22,7 @@ import { useClients } from '../../hooks/logbook/useClients.js';
 import { useSiteStatuses } from '../../hooks/logbook/useSites.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import ClientRow from './ClientRow.js';
+import FreshDataBoundary from './FreshDataBoundary.js';
 import { LIST_PROPS } from './listProps.js';
 import SitePreviewList from './status/SitePreviewList.js';
 
@@ -94,7 +95,9 @@ const LogbookScreen = ({ navigation }) => {
           />
         )}
       </TabHeader>
-      <QueryBoundary query={clientsQuery}>{renderClients}</QueryBoundary>
+      <FreshDataBoundary queries={[clientsQuery, statusQuery]}>
+        <QueryBoundary query={clientsQuery}>{renderClients}</QueryBoundary>
+      </FreshDataBoundary>
     </Screen>
   );
 };

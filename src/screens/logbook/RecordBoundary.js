@@ -11,7 +11,8 @@ import { useTranslation } from '../../hooks/useTranslation.js';
 const RecordBoundary = ({ query, title, children }) => {
   const navigation = useNavigation();
   const { t } = useTranslation();
-  if (query.data) return children(query.data);
+  // After a failed refetch, `data` is the outdated record.
+  if (query.data && !query.isError) return children(query.data);
   return (
     <Screen>
       <ScreenHeader title={title} />

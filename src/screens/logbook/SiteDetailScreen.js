@@ -39,7 +39,7 @@ const SiteDetailScreen = ({ navigation, route }) => {
       {(site) => (
         <Screen testID='SiteDetail'>
           <ScreenHeader title={t('logbook_site')} actions={siteId && renderActions(site)} />
-          <EntryList scope={{ clientId, siteId }}>
+          <EntryList scope={{ clientId, siteId }} headerQueries={[siteQuery]}>
             <RecordSummary
               name={site.name ?? t('logbook_no_site')}
               subtitle={formatSiteSubtitle(site)}

@@ -7,6 +7,7 @@ import { getSiteKey, hasOpenInterval } from '../../domain/logbook/siteStatus.js'
 import { useSiteStatuses } from '../../hooks/logbook/useSites.js';
 import { useStyles } from '../../hooks/useTheme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
+import FreshDataBoundary from './FreshDataBoundary.js';
 import SiteCard from './status/SiteCard.js';
 
 /** Every site of `clientId`, or without one every site that has a running or unknown interval. */
@@ -18,19 +19,21 @@ const SiteListScreen = ({ route }) => {
   return (
     <Screen testID='SiteList'>
       <ScreenHeader title={t(clientId ? 'logbook_sites' : 'logbook_open_intervals')} />
-      <QueryBoundary query={statusQuery}>
-        {(sites) => (
-          <FlashList
-            data={clientId ? sites : sites.filter(hasOpenInterval)}
-            keyExtractor={getSiteKey}
-            contentContainerStyle={styles.list}
-            renderItem={({ item }) => (
-              <SiteCard site={item} showsClient={!clientId} style={styles.card} />
-            )}
-            ListEmptyComponent={<EmptyState message={t('logbook_no_open_intervals')} />}
-          />
-        )}
-      </QueryBoundary>
+      <FreshDataBoundary queries={[statusQuery]}>
+        <QueryBoundary query={statusQuery}>
+          {(sites) => (
+            <FlashList
+              data={clientId ? sites : sites.filter(hasOpenInterval)}
+              keyExtractor={getSiteKey}
+              contentContainerStyle={styles.list}
+              renderItem={({ item }) => (
+                <SiteCard site={item} showsClient={!clientId} style={styles.card} />
+              )}
+              ListEmptyComponent={<EmptyState message={t('logbook_no_open_intervals')} />}
+            />
+          )}
+        </QueryBoundary>
+      </FreshDataBoundary>
     </Screen>
   );
 };
