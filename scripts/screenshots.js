@@ -2,6 +2,7 @@ import { program } from 'commander';
 import { buildCatalog } from '../dev/buildCatalog.js';
 import { createPhonePage, launchChromium } from '../test/support/chromium.js';
 import { buildPreview, startPreviewServer } from '../test/support/previewServer.js';
+import { runTour, TOUR_NAMES } from '../test/support/screenTour.js';
 
 const README_SCREENS = ['home', 'search-use', 'product-dose', 'calculator-result', 'logbook'];
 const ANIMATION_DURATION_MS = 500;
@@ -20,8 +21,6 @@ const outputDirectory = all ? 'build/screenshots' : 'docs/screenshots';
 
 buildCatalog();
 buildPreview('production');
-// The tour reads the built catalog when it is imported.
-const { runTour, TOUR_NAMES } = await import('../test/support/screenTour.js');
 const server = await startPreviewServer({ mode: 'production' });
 const browser = await launchChromium();
 

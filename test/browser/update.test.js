@@ -2,9 +2,9 @@ import remove from 'lodash-es/remove.js';
 import { getVisible, waitForText } from '../support/browserApp.js';
 import {
   buildPayload,
-  BUNDLED_RELEASE,
   createCatalogApi,
-  NEXT_VERSION,
+  getBundledRelease,
+  getNextVersion,
   sendGzip,
   sendRelease,
   startGzipResponse,
@@ -56,7 +56,7 @@ test('acceptance check 10: a corrupt payload fails the update and keeps the old 
   });
 
   await waitForText(getVisible(page, 'UpdateResult'), FAILURE_TEXT);
-  await expectInstalledVersion(page, BUNDLED_RELEASE.version);
+  await expectInstalledVersion(page, getBundledRelease().version);
 
   await getVisible(page, 'BackButton').click();
   await getVisible(page, 'SearchInput').fill('nimbuz');
@@ -64,7 +64,7 @@ test('acceptance check 10: a corrupt payload fails the update and keeps the old 
 });
 
 test('acceptance check 11: an entry keeps the name of a product that an update withdraws', async () => {
-  let { version } = BUNDLED_RELEASE;
+  let { version } = getBundledRelease();
   const page = await openInEnglish('/', {
     catalogApi: createCatalogApi(
       (response) => sendGzip(response, buildPayload(withdrawProduct)),
@@ -75,7 +75,7 @@ test('acceptance check 11: an entry keeps the name of a product that an update w
   await getVisible(page, 'ClientRow').click();
   expect(await getVisible(page, 'EntryRow').innerText()).not.toContain('Withdrawn');
 
-  version = NEXT_VERSION;
+  version = getNextVersion();
   for (const testID of ['HomeTab', 'MenuButton', 'MenuCatalogUpdate']) {
     await getVisible(page, testID).click();
   }
@@ -125,7 +125,7 @@ test('a retry from the banner installs the update, which survives a relaunch', a
   await getVisible(page, 'UpdateBanner').waitFor({ state: 'detached' });
 
   await relaunchAt(page, '/update');
-  await expectInstalledVersion(page, NEXT_VERSION);
+  await expectInstalledVersion(page, getNextVersion());
 });
 
 test('a retry does not reuse a damaged payload from the HTTP cache', async () => {
@@ -137,7 +137,7 @@ test('a retry does not reuse a damaged payload from the HTTP cache', async () =>
 
   await checkNow(page, 'Catalog updated');
 
-  await expectInstalledVersion(page, NEXT_VERSION);
+  await expectInstalledVersion(page, getNextVersion());
 });
 
 test('the banner offers no retry for a catalog that needs a newer app', async () => {
@@ -168,7 +168,7 @@ test('a changed favourite is reported, across a relaunch, until it is dismissed'
 });
 
 test('returning to the foreground 6 hours after a check installs an update', async () => {
-  let { version } = BUNDLED_RELEASE;
+  let { version } = getBundledRelease();
   const page = await openInEnglish('/update', {
     now: new Date('2027-03-01T12:00:00Z'),
     catalogApi: createCatalogApi(
@@ -178,12 +178,12 @@ test('returning to the foreground 6 hours after a check installs an update', asy
   });
   await waitForText(getVisible(page, 'UpdateResult'), 'up to date');
 
-  version = NEXT_VERSION;
+  version = getNextVersion();
   await page.clock.setSystemTime('2027-03-01T18:05:00Z');
   // The preview's `AppState` reports `active` on this event while the page is visible.
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
 
-  await expectInstalledVersion(page, NEXT_VERSION);
+  await expectInstalledVersion(page, getNextVersion());
 });
 
 describe("the preview's panel", () => {
@@ -195,9 +195,9 @@ describe("the preview's panel", () => {
   });
 
   test.each([
-    ['Fixture: succeed', 'Catalog updated', NEXT_VERSION],
-    ['Fixture: status 500', 'The server is unavailable', BUNDLED_RELEASE.version],
-    ['Fixture: corrupt JSON', 'The data arrived damaged', BUNDLED_RELEASE.version],
+    ['Fixture: succeed', 'Catalog updated', getNextVersion()],
+    ['Fixture: status 500', 'The server is unavailable', getBundledRelease().version],
+    ['Fixture: corrupt JSON', 'The data arrived damaged', getBundledRelease().version],
   ])('selects "%s"', async (label, expectedResult, expectedVersion) => {
     await page.getByLabel('Update source').selectOption({ label });
     await checkNow(page, expectedResult);

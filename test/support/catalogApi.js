@@ -1,22 +1,26 @@
 import fs from 'node:fs';
 import { gzipSync } from 'node:zlib';
+import once from 'lodash-es/once.js';
 import { editPayload } from '../../dev/editPayload.js';
 import { createCatalogSource } from '../../src/api/catalogSource.js';
 import { parseRelease } from '../../src/domain/catalog/payload.js';
 import { REAL_PAYLOAD_PATH } from './paths.js';
 
-const BUNDLED_PAYLOAD = fs.readFileSync(REAL_PAYLOAD_PATH, 'utf8');
+const readBundledPayload = once(() => fs.readFileSync(REAL_PAYLOAD_PATH, 'utf8'));
 
-export const BUNDLED_RELEASE = parseRelease(BUNDLED_PAYLOAD);
-export const NEXT_VERSION = BUNDLED_RELEASE.version + 1;
+/** Returns the release fields of the real catalog, which must be built before the first call. */
+export const getBundledRelease = once(() => parseRelease(readBundledPayload()));
+
+/** Returns the version after that of the real catalog. */
+export const getNextVersion = () => getBundledRelease().version + 1;
 
 /** Returns the payload of the real catalog after `editTables(tables)`, which mutates row objects. */
-export const buildPayload = (editTables, version = NEXT_VERSION) =>
-  editPayload(BUNDLED_PAYLOAD, version, editTables);
+export const buildPayload = (editTables, version = getNextVersion()) =>
+  editPayload(readBundledPayload(), version, editTables);
 
 /** Answers the version request: the next version, unless `fields` overrides it. */
 export const sendRelease = (response, fields) =>
-  response.end(JSON.stringify({ ...BUNDLED_RELEASE, version: NEXT_VERSION, ...fields }));
+  response.end(JSON.stringify({ ...getBundledRelease(), version: getNextVersion(), ...fields }));
 
 /** Writes the headers of a gzip response for `body`, and returns the bytes to send. */
 export const startGzipResponse = (response, body) => {

@@ -5,9 +5,9 @@ import { MAX_PAYLOAD_BYTES } from '../../../src/domain/catalog/payload.js';
 import { getCatalogMeta } from '../../../src/services/catalog/catalogMeta.js';
 import {
   buildPayload,
-  BUNDLED_RELEASE,
   createCatalogApi,
-  NEXT_VERSION,
+  getBundledRelease,
+  getNextVersion,
   sendGzip,
   sendRelease,
   startGzipResponse,
@@ -70,7 +70,7 @@ const launchWithUserData = async (baseUrl, options) => {
 
 const expectFailureWithoutChanges = async (app, error) => {
   expect(app.updater.getState()).toMatchObject({ status: 'failed', error, favouriteChanges: [] });
-  expect(await getCatalogMeta(app.catalog)).toEqual(BUNDLED_RELEASE);
+  expect(await getCatalogMeta(app.catalog)).toEqual(getBundledRelease());
   expect(await searchCatalog(app, 'amistar')).toEqual(oldSearchResults);
   expect(await dumpUserData(app.userDb)).toEqual(userData);
 };
@@ -253,7 +253,7 @@ describe('when the process is killed', () => {
   );
 
   test('while checking, the next launch checks again', async () => {
-    const app = await relaunchAfterKills([`"latestVersion":${NEXT_VERSION}`]);
+    const app = await relaunchAfterKills([`"latestVersion":${getNextVersion()}`]);
     expect(await app.updater.checkIfDue()).toBe('updated');
   });
 
@@ -278,7 +278,9 @@ describe('when the process is killed', () => {
 
     expect(await app.updater.checkIfDue()).toBe('updated');
 
-    expect(server.requestUrls.filter((url) => url === `/catalog/${NEXT_VERSION}`)).toHaveLength(2);
+    expect(server.requestUrls.filter((url) => url === `/catalog/${getNextVersion()}`)).toHaveLength(
+      2,
+    );
   });
 
   test('twice in a row, the third launch does not retry by itself', async () => {

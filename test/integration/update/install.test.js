@@ -4,7 +4,7 @@ import uniq from 'lodash-es/uniq.js';
 import { publishCatalog } from '../../../catalog/publish/publishCatalog.js';
 import { storeRelease } from '../../../server/releaseStore.js';
 import { getProduct } from '../../../src/services/product/getProduct.js';
-import { buildPayload, BUNDLED_RELEASE, NEXT_VERSION } from '../../support/catalogApi.js';
+import { buildPayload, getBundledRelease, getNextVersion } from '../../support/catalogApi.js';
 import { interceptStatements } from '../../support/sqliteFaults.js';
 import { startTestServer } from '../../support/testServer.js';
 import { launchApp, listCatalogFiles, searchCatalog } from '../../support/updateFixture.js';
@@ -67,8 +67,8 @@ describe('with a newer release on the server', () => {
       'user-agent': expect.stringMatching(/^axios\/[\d.]+$/),
     };
     expect(requests).toEqual([
-      { method: 'GET', url: `/catalog/version?current=${BUNDLED_RELEASE.version}`, headers },
-      { method: 'GET', url: `/catalog/${NEXT_VERSION}`, headers },
+      { method: 'GET', url: `/catalog/version?current=${getBundledRelease().version}`, headers },
+      { method: 'GET', url: `/catalog/${getNextVersion()}`, headers },
     ]);
   });
 

@@ -1,10 +1,10 @@
-import { BUNDLED_RELEASE, sendRelease } from '../../support/catalogApi.js';
+import { getBundledRelease, sendRelease } from '../../support/catalogApi.js';
 import { launchApp, serveCatalogApi } from '../../support/updateFixture.js';
 
 const FIRST_LAUNCH_TIME = '2027-03-01T12:00:00.000Z';
 
 const serveBundledVersion = () =>
-  serveCatalogApi((_request, response) => sendRelease(response, BUNDLED_RELEASE));
+  serveCatalogApi((_request, response) => sendRelease(response, getBundledRelease()));
 
 const launchAt = ({ baseUrl }, time, options) =>
   launchApp(baseUrl, { clock: { now: () => new Date(time) }, ...options });
@@ -66,7 +66,7 @@ test('a version in an unknown schema is not downloaded', async () => {
 });
 
 test('an app upgrade lifts the 6 hour limit', async () => {
-  const appInfo = { version: '0.9.0', bundledCatalogVersion: BUNDLED_RELEASE.version };
+  const appInfo = { version: '0.9.0', bundledCatalogVersion: getBundledRelease().version };
   const { updater } = await relaunchAt(await serveBundledVersion(), FIRST_LAUNCH_TIME, { appInfo });
   expect(await updater.checkIfDue()).toBe('upToDate');
 });

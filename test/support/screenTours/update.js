@@ -1,5 +1,5 @@
 import remove from 'lodash-es/remove.js';
-import { buildPayload, BUNDLED_RELEASE, NEXT_VERSION } from '../catalogApi.js';
+import { buildPayload, getBundledRelease, getNextVersion } from '../catalogApi.js';
 import { interceptRequest } from '../screenFaults.js';
 
 const PAYLOAD_URL = /\/catalog\/(?!version)/;
@@ -20,7 +20,7 @@ export default {
     await page.context().setOffline(false);
 
     await page.route('**/catalog/version*', (route) =>
-      route.fulfill({ json: { ...BUNDLED_RELEASE, version: NEXT_VERSION } }),
+      route.fulfill({ json: { ...getBundledRelease(), version: getNextVersion() } }),
     );
     const download = await interceptRequest(page, PAYLOAD_URL, () => press('CheckNowButton'));
     await visit('update-running', 'UpdateSteps');
