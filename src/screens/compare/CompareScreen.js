@@ -15,24 +15,24 @@ import { useTranslation } from '../../hooks/useTranslation.js';
 import ComparisonList from './ComparisonList.js';
 import ProductSlot from './ProductSlot.js';
 
-/** The route param that holds the product id of each side. */
-const SIDE_PARAM_NAMES = ['productId', 'otherProductId'];
-
 /** Two distinct products side by side. The `cropId` and `pestId` params put that use first. */
-const CompareScreen = ({ navigation, route }) => {
+const CompareScreen = ({ route }) => {
   const { productId, otherProductId, cropId, pestId } = route.params ?? {};
   const styles = useStyles(createStyles);
   const { t } = useTranslation();
-  const productQueries = [useLocalizedProduct(productId), useLocalizedProduct(otherProductId)];
+  // State instead of `setParams`, which re-renders every navigator.
+  const [productIds, setProductIds] = useState([productId, otherProductId]);
+  const productQueries = [useLocalizedProduct(productIds[0]), useLocalizedProduct(productIds[1])];
   const products = productQueries.map(({ data }) => data);
   const [pickerSideIndex, setPickerSideIndex] = useState(null);
   const [isDuplicateBlocked, setIsDuplicateBlocked] = useState(false);
   const emptySideIndex = products.indexOf(null);
 
   const handleSelect = ({ id }) => {
-    const isDuplicate = id === (pickerSideIndex === 0 ? otherProductId : productId);
+    const newIds = pickerSideIndex === 0 ? [id, productIds[1]] : [productIds[0], id];
+    const isDuplicate = newIds[0] === newIds[1];
     setIsDuplicateBlocked(isDuplicate);
-    if (!isDuplicate) navigation.setParams({ [SIDE_PARAM_NAMES[pickerSideIndex]]: id });
+    if (!isDuplicate) setProductIds(newIds);
   };
 
   const openPicker = (sideIndex) => {
@@ -43,7 +43,7 @@ const CompareScreen = ({ navigation, route }) => {
   const renderContent = () =>
     emptySideIndex === -1 ? (
       <ComparisonList
-        key={[productId, otherProductId].join()}
+        key={productIds.join()}
         firstProduct={products[0]}
         secondProduct={products[1]}
         cropId={cropId}

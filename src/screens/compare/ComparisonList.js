@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { memo, useCallback, useMemo, useState } from 'react';
+import { Fragment, memo, useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
@@ -12,6 +12,12 @@ import { useStyles } from '../../hooks/useTheme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { buildProductItems, buildResidueItems } from './buildComparisonItems.js';
 import ComparisonRow, { CELL_PADDING } from './ComparisonRow.js';
+
+/**
+ * The items of the first viewport. As the list's header they need one layout pass; as its data,
+ * FlashList would mount and measure them in four.
+ */
+const HEADER_ITEM_COUNT = 6;
 
 /** The aligned rows of two products. Residue limits come last, and load after the first pass. */
 const ComparisonList = ({ firstProduct, secondProduct, cropId, pestId }) => {
@@ -45,14 +51,28 @@ const ComparisonList = ({ firstProduct, secondProduct, cropId, pestId }) => {
     [products],
   );
 
+  const header = useMemo(
+    () => (
+      <>
+        {productItems.slice(0, HEADER_ITEM_COUNT).map((item) => (
+          <Fragment key={item.key}>{renderItem({ item })}</Fragment>
+        ))}
+      </>
+    ),
+    [productItems, renderItem],
+  );
+
   return (
     <FlashList
       tabIndex={0}
-      data={[...productItems, ...residueItems]}
+      data={isFirstPass ? [] : [...productItems.slice(HEADER_ITEM_COUNT), ...residueItems]}
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}
       renderItem={renderItem}
-      ListFooterComponent={incompleteQuery && <QueryBoundary query={incompleteQuery} />}
+      ListHeaderComponent={header}
+      ListFooterComponent={
+        !isFirstPass && incompleteQuery && <QueryBoundary query={incompleteQuery} />
+      }
       testID='ComparisonList'
     />
   );
