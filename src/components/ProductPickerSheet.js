@@ -60,6 +60,7 @@ const ProductList = ({ onSelect, onClose, ...listProps }) => {
       pagedItems={pagedMatches}
       data={isSearching ? matchesQuery.data : suggestedProducts}
       renderItem={renderProduct}
+      firstPassRowCount={3}
       ListHeaderComponent={
         showsSuggestions ? <SectionStrip title={t('search_suggested_products')} /> : null
       }

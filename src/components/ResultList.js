@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useMemo, useRef } from 'react';
+import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { FlashList } from '@shopify/flash-list';
 
@@ -7,32 +7,52 @@ const SCROLL_ANCHORING = { disabled: true };
 /** By default FlashList fills its first viewport two rows at a time, with a layout pass for each. */
 const INITIAL_DRAW = { initialDrawBatchSize: 12 };
 
-/** The rows that a phone shows above its keyboard. */
-const FIRST_PASS_ROW_COUNT = 4;
+/** New data re-renders every mounted row, so few are mounted off screen until the list scrolls. */
+const DRAW_DISTANCE_AT_TOP = 75;
+/** FlashList's default on a phone. */
+const DRAW_DISTANCE_WHEN_SCROLLED = 250;
 
 /**
- * Returns the first rows of `data` followed by those of the previous data, and all of `data` in an
- * interruptible second render. An item can be in both parts, so rows are keyed by index.
+ * Returns the first `firstPassRowCount` rows of `data` followed by those of the previous data, and
+ * all of `data` in an interruptible second render. An item can be in both parts, so rows are keyed
+ * by index.
  */
-const useTwoPassData = (data) => {
+const useTwoPassData = (data, firstPassRowCount) => {
   const deferredData = useDeferredValue(data);
   return useMemo(() => {
     if (!data || !deferredData || data === deferredData) return data;
-    const previousRows = deferredData.slice(FIRST_PASS_ROW_COUNT, data.length);
-    return [...data.slice(0, FIRST_PASS_ROW_COUNT), ...previousRows];
-  }, [data, deferredData]);
+    const previousRows = deferredData.slice(firstPassRowCount, data.length);
+    return [...data.slice(0, firstPassRowCount), ...previousRows];
+  }, [data, deferredData, firstPassRowCount]);
 };
 
 /**
  * A FlashList below a search box: a new `resetKey` scrolls to the top, a drag closes the keyboard.
- * Memoize `data` and `renderItem`, or every keystroke re-renders all rows.
+ * `firstPassRowCount` is the number of rows that a phone shows above its keyboard. Memoize `data`
+ * and `renderItem`, or every keystroke re-renders all rows.
  */
-const ResultList = ({ ref, data, resetKey, onEndReached, ListEmptyComponent, ...listProps }) => {
+const ResultList = ({
+  ref,
+  data,
+  resetKey,
+  firstPassRowCount = 4,
+  onEndReached,
+  ListEmptyComponent,
+  ...listProps
+}) => {
   const ownRef = useRef(null);
   const listRef = ref ?? ownRef;
-  const twoPassData = useTwoPassData(data);
+  const [isAtTop, setIsAtTop] = useState(true);
+  const twoPassData = useTwoPassData(data, firstPassRowCount);
   // Sticky header indices are valid only for the complete data.
   const rows = listProps.stickyHeaderIndices ? data : twoPassData;
+  // A keystroke replaces this callback before its data arrives, which would cost a layout pass.
+  const deferredOnEndReached = useDeferredValue(onEndReached);
+
+  const handleScroll = useCallback(
+    ({ nativeEvent }) => setIsAtTop(nativeEvent.contentOffset.y <= 0),
+    [],
+  );
 
   useEffect(() => {
     listRef.current.scrollToTop({ animated: false });
@@ -42,11 +62,13 @@ const ResultList = ({ ref, data, resetKey, onEndReached, ListEmptyComponent, ...
     <FlashList
       ref={listRef}
       data={rows}
+      drawDistance={isAtTop ? DRAW_DISTANCE_AT_TOP : DRAW_DISTANCE_WHEN_SCROLLED}
       overrideProps={INITIAL_DRAW}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps='handled'
+      onScroll={handleScroll}
       onScrollBeginDrag={Keyboard.dismiss}
-      onEndReached={rows === data ? onEndReached : undefined}
+      onEndReached={rows === data ? deferredOnEndReached : undefined}
       ListEmptyComponent={rows?.length > 0 ? null : ListEmptyComponent}
       {...listProps}
     />
