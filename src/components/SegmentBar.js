@@ -1,10 +1,14 @@
+import { memo } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useStyles } from '../hooks/useTheme.js';
 import AppText from './AppText.js';
 import Touchable from './Touchable.js';
 
-/** Underlined segments (`{value, label}`), which scroll sideways when they do not fit. */
-const SegmentBar = ({ options, value, onChange }) => {
+/**
+ * Underlined segments (`{value, label}`), which scroll sideways when they do not fit. The optional
+ * `onPressIn(value)` is called when a touch starts.
+ */
+const SegmentBar = ({ options, value, onPressIn, onChange }) => {
   const styles = useStyles(createStyles);
   return (
     <View style={styles.bar}>
@@ -22,6 +26,7 @@ const SegmentBar = ({ options, value, onChange }) => {
               key={option.value}
               role='tab'
               aria-selected={isSelected}
+              onPressIn={() => onPressIn?.(option.value)}
               onPress={() => onChange(option.value)}
               style={[styles.segment, isSelected && styles.selected]}
             >
@@ -53,4 +58,4 @@ const createStyles = (theme) => ({
   selected: { borderBottomColor: theme.colors.action },
 });
 
-export default SegmentBar;
+export default memo(SegmentBar);

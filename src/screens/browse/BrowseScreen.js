@@ -1,9 +1,10 @@
-import { useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import FilterButton from '../../components/FilterButton.js';
 import Screen from '../../components/Screen.js';
 import SearchField from '../../components/SearchField.js';
 import SegmentBar from '../../components/SegmentBar.js';
 import TabHeader from '../../components/TabHeader.js';
+import { useEntriesPrefetch } from '../../hooks/browse/useEntries.js';
 import { useSearchText } from '../../hooks/search/useSearchText.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import EntryList from './EntryList.js';
@@ -15,11 +16,19 @@ const BrowseScreen = () => {
   const { t } = useTranslation();
   const [kind, setKind] = useState(SEGMENT_KINDS[0]);
   const [text, setText] = useSearchText();
+  const prefetchEntries = useEntriesPrefetch();
+  const segments = useMemo(
+    () => SEGMENT_KINDS.map((value) => ({ value, label: t(`browse_segment_${value}`) })),
+    [t],
+  );
 
-  const handleKindChange = (newKind) => {
-    setKind(newKind);
-    setText('');
-  };
+  const handleKindChange = useCallback(
+    (newKind) => {
+      setKind(newKind);
+      setText('');
+    },
+    [setText],
+  );
 
   return (
     <Screen testID='BrowseScreen'>
@@ -33,8 +42,9 @@ const BrowseScreen = () => {
         <FilterButton isBoxed />
       </TabHeader>
       <SegmentBar
-        options={SEGMENT_KINDS.map((value) => ({ value, label: t(`browse_segment_${value}`) }))}
+        options={segments}
         value={kind}
+        onPressIn={prefetchEntries}
         onChange={handleKindChange}
       />
       <EntryList kind={kind} text={text} />
