@@ -28,7 +28,7 @@ test('the current letter stays at the top of a scrolled list', async () => {
   const page = await openApp('/browse');
   await getEntryRows(page).first().hover();
   await page.mouse.wheel(0, 600);
-  await waitForText(getEntryRows(page), 'Azalea');
+  await waitForText(getEntryRows(page), 'Apio');
   const listBox = await getVisible(page, 'EntryList').boundingBox();
   const headingOffsets = await getVisible(page, 'LetterHeading').evaluateAll((headings) =>
     headings.map((heading) => heading.getBoundingClientRect().y),
@@ -58,7 +58,7 @@ test('another segment starts at the top of a scrolled list', async () => {
   const page = await openApp('/browse');
   await getEntryRows(page).first().hover();
   await page.mouse.wheel(0, 600);
-  await waitForText(getEntryRows(page), 'Azalea');
+  await waitForText(getEntryRows(page), 'Apio');
   await page.getByRole('tab', { name: 'Ingrediente' }).click();
   const firstRow = getEntryRows(page).filter({ hasText: '1,3-' }).first();
   const listBox = await getVisible(page, 'EntryList').boundingBox();
