@@ -1,6 +1,7 @@
 import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { FlashList } from '@shopify/flash-list';
+import { useSecondPassValue } from '../hooks/useSecondPassValue.js';
 
 const SCROLL_ANCHORING = { disabled: true };
 
@@ -14,11 +15,10 @@ const DRAW_DISTANCE_WHEN_SCROLLED = 250;
 
 /**
  * Returns the first `firstPassRowCount` rows of `data` followed by those of the previous data, and
- * all of `data` in an interruptible second render. An item can be in both parts, so rows are keyed
- * by index.
+ * all of `data` in a second render. An item can be in both parts, so rows are keyed by index.
  */
 const useTwoPassData = (data, firstPassRowCount) => {
-  const deferredData = useDeferredValue(data);
+  const deferredData = useSecondPassValue(data);
   return useMemo(() => {
     if (!data || !deferredData || data === deferredData) return data;
     const previousRows = deferredData.slice(firstPassRowCount, data.length);

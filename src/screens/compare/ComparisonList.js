@@ -7,7 +7,7 @@ import Button from '../../components/Button.js';
 import QueryBoundary from '../../components/QueryBoundary.js';
 import SectionStrip from '../../components/SectionStrip.js';
 import { useResidueLimits } from '../../hooks/product/useResidueLimits.js';
-import { useIsFirstPass } from '../../hooks/useIsFirstPass.js';
+import { useSecondPassValue } from '../../hooks/useSecondPassValue.js';
 import { useStyles } from '../../hooks/useTheme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { buildProductItems, buildResidueItems } from './buildComparisonItems.js';
@@ -23,7 +23,7 @@ const HEADER_ITEM_COUNT = 6;
 const ComparisonList = ({ firstProduct, secondProduct, cropId, pestId }) => {
   const translator = useTranslation();
   const [expandedSections, setExpandedSections] = useState([]);
-  const isFirstPass = useIsFirstPass();
+  const isSecondPass = useSecondPassValue(true, false);
   const products = useMemo(() => [firstProduct, secondProduct], [firstProduct, secondProduct]);
   const productItems = useMemo(
     () => buildProductItems(translator, products, { cropId, pestId, expandedSections }),
@@ -31,8 +31,8 @@ const ComparisonList = ({ firstProduct, secondProduct, cropId, pestId }) => {
   );
 
   const limitQueries = [
-    useResidueLimits(firstProduct.id, { enabled: !isFirstPass }),
-    useResidueLimits(secondProduct.id, { enabled: !isFirstPass }),
+    useResidueLimits(firstProduct.id, { enabled: isSecondPass }),
+    useResidueLimits(secondProduct.id, { enabled: isSecondPass }),
   ];
   const incompleteQuery = limitQueries.find(({ isSuccess }) => !isSuccess);
   const limitLists = limitQueries.map(({ data }) => data);
@@ -65,13 +65,13 @@ const ComparisonList = ({ firstProduct, secondProduct, cropId, pestId }) => {
   return (
     <FlashList
       tabIndex={0}
-      data={isFirstPass ? [] : [...productItems.slice(HEADER_ITEM_COUNT), ...residueItems]}
+      data={isSecondPass ? [...productItems.slice(HEADER_ITEM_COUNT), ...residueItems] : []}
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}
       renderItem={renderItem}
       ListHeaderComponent={header}
       ListFooterComponent={
-        !isFirstPass && incompleteQuery && <QueryBoundary query={incompleteQuery} />
+        isSecondPass && incompleteQuery && <QueryBoundary query={incompleteQuery} />
       }
       testID='ComparisonList'
     />

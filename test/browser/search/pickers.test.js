@@ -2,7 +2,10 @@ import { searchProducts } from '../../../src/services/search/searchProducts.js';
 import { getVisible, openApp, waitForText } from '../../support/browserApp.js';
 import { scrollUntilVisible } from '../../support/locators.js';
 import { addClient } from '../../support/logbookActions.js';
+import { pauseSecondPass } from '../../support/pauseSecondPass.js';
 import { createTestContext } from '../../support/testContext.js';
+
+const RESIZED_VIEWPORT = { width: 360, height: 640 };
 
 const findMatch = async (text, offset) => {
   const { catalog } = await createTestContext();
@@ -24,6 +27,18 @@ test('the rows below the first ones follow the query too', async () => {
   await getVisible(page, 'SheetSearchInput').fill('mancozeb');
   await waitForText(getVisible(page, 'ProductRow'), registrationNo);
   expect(await getVisible(page, 'ProductPickerSheet').innerText()).not.toContain('Glifosato');
+});
+
+test('a resize and a keystroke during the second pass cause no rendering error', async () => {
+  const { registrationNo } = await findMatch('mancozeb', 4);
+  const page = await openProductPicker();
+  const input = getVisible(page, 'SheetSearchInput').and(page.locator(':focus'));
+  await input.waitFor();
+  const resumeRendering = await pauseSecondPass(page, 'ProductRow', () => input.fill('glifosato'));
+  await page.setViewportSize(RESIZED_VIEWPORT);
+  await input.fill('mancozeb');
+  await resumeRendering();
+  expect(await waitForText(getVisible(page, 'ProductRow'), registrationNo)).toMatch(/mancozeb/i);
 });
 
 test('scrolling the product picker loads its next page', async () => {
