@@ -7,7 +7,8 @@ import FieldFrame from './FieldFrame.js';
 
 /**
  * An outlined text input bound to a react-hook-form field. `suffix` is a unit shown after the text.
- * Other props go to the TextInput: pass `inputMode='decimal'` for a number.
+ * `formatValue(value)` changes only what is displayed. Other props go to the TextInput: pass
+ * `inputMode='decimal'` for a number.
  */
 const TextField = ({
   control,
@@ -16,6 +17,7 @@ const TextField = ({
   hint,
   suffix,
   isRequired = false,
+  formatValue,
   onChangeText,
   style,
   ...inputProps
@@ -43,7 +45,7 @@ const TextField = ({
           aria-label={suffix ? `${label} (${suffix})` : label}
           aria-invalid={Boolean(error)}
           accessibilityHint={error ?? hint}
-          value={value}
+          value={formatValue ? formatValue(value) : value}
           onChangeText={handleChangeText}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}

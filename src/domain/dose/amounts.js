@@ -12,6 +12,7 @@ const UNITS = {
 const LARGE_UNITS = { mL: 'L', g: 'kg' };
 
 const DISPLAY_DECIMAL_PLACES = 2;
+const LONG_DECIMAL_PATTERN = /^\d+\.\d{5,}$/;
 const MIN_ROUNDED_VALUE = '0.01';
 const SMALL_VALUE_SIGNIFICANT_DIGITS = 2;
 
@@ -30,8 +31,7 @@ export const normalizeAmount = (amount) => {
   return { value: baseValue.div(UNITS[unit].factor).toFixed(), unit };
 };
 
-/** Rounds `value` to two decimal places, or to two significant digits when it is below 0.01. */
-export const roundForDisplay = (value) => {
+const roundForDisplay = (value) => {
   const decimal = new Decimal(value);
   const rounded = decimal.lt(MIN_ROUNDED_VALUE)
     ? decimal.prec(SMALL_VALUE_SIGNIFICANT_DIGITS)
@@ -39,8 +39,12 @@ export const roundForDisplay = (value) => {
   return rounded.toFixed();
 };
 
-/** Formats `value` as rounded by `roundForDisplay`. */
+/** Formats `value` with two decimal places, or two significant digits when it is below 0.01. */
 export const formatRoundedNumber = (value) => formatNumber(roundForDisplay(value));
+
+/** Formats a calculated `value` for a text input: 1.125 stays exact, 60.6060… gives `60.61`. */
+export const formatInputNumber = (value) =>
+  LONG_DECIMAL_PATTERN.test(value) ? roundForDisplay(value) : value;
 
 /** Formats an `Amount` for display: 0.00375 L gives `3.75 mL`. */
 export const formatAmount = (amount) => {

@@ -1,4 +1,4 @@
-import { normalizeAmount, roundForDisplay } from './amounts.js';
+import { normalizeAmount } from './amounts.js';
 import { Decimal } from './decimal.js';
 import { parseDoseUnit } from './units.js';
 
@@ -13,7 +13,8 @@ import { parseDoseUnit } from './units.js';
  */
 
 const SQUARE_METRES_PER_HECTARE = 10_000;
-const MAX_EXACT_DECIMAL_PLACES = 4;
+/** Bounds a non-terminating total, such as one from 1 mL/30 kg, so that it fits a text field. */
+const TOTAL_SIGNIFICANT_DIGITS = 10;
 
 const toBasisSize = (quantity, unit) =>
   new Decimal(quantity).times(unit === 'ha' ? SQUARE_METRES_PER_HECTARE : 1);
@@ -45,18 +46,9 @@ export const calculateExactTotal = (application) => {
   return normalizeAmount({ value, unit: amountUnit });
 };
 
-/**
- * Normalizes the `Amount` `total` for a text field. A short decimal, such as 1.125 L, stays exact; a
- * longer one, such as 60.6060… mL, becomes the number that the calculator displays.
- */
-export const roundTotal = (total) => {
-  const { value, unit } = normalizeAmount(total);
-  const isShort = new Decimal(value).round(MAX_EXACT_DECIMAL_PLACES).eq(value);
-  return { value: isShort ? value : roundForDisplay(value), unit };
-};
-
 /** Returns the product `Amount` to store for an `Application`, or null when an input is missing. */
 export const calculateTotal = (application) => {
   const total = calculateExactTotal(application);
-  return total && roundTotal(total);
+  if (!total) return null;
+  return { ...total, value: new Decimal(total.value).prec(TOTAL_SIGNIFICANT_DIGITS).toFixed() };
 };

@@ -1,7 +1,7 @@
 import { getBaseUnit, toBaseValue } from '../dose/amounts.js';
 import { Decimal } from '../dose/decimal.js';
 import { EMPTY_DOSE_FIELDS, parseDoseFields } from '../dose/doseFields.js';
-import { calculateTotal, roundTotal } from '../dose/total.js';
+import { calculateTotal } from '../dose/total.js';
 import { parseDoseUnit } from '../dose/units.js';
 import { parseDecimal } from '../numbers.js';
 
@@ -51,9 +51,7 @@ export const getTotalState = (values) => {
   const calculated = calculateTotal(application);
   const value = parsePositive(values.totalProduct);
   const current = value && { value, unit: values.totalUnit };
-  const matchesCalculated = Boolean(
-    current && calculated && isSameAmount(roundTotal(current), calculated),
-  );
+  const matchesCalculated = Boolean(current && calculated && isSameAmount(current, calculated));
   const hasValidUnit = getBaseUnit(values.totalUnit) === getBaseUnit(amountUnit);
   const isOverridden = values.totalInputs !== null && !matchesCalculated;
   const isOutdated = values.totalInputs !== inputsKey || !hasValidUnit;

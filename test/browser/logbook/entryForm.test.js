@@ -1,4 +1,5 @@
 import { getVisible, openApp, waitForText } from '../../support/browserApp.js';
+import { exportCsv } from '../../support/exportActions.js';
 import {
   addClient,
   fillInputs,
@@ -166,12 +167,32 @@ test('closing an unchanged form does not ask', async () => {
   expect(await page.getByTestId('ConfirmPanel').count()).toBe(0);
 });
 
-test('a non-terminating total is pre-filled with two decimal places', async () => {
-  const amounts = { dose: '1', doseUnit: 'mL/33kg', liveWeightKg: '264', waterL: null };
-  const page = await openStoredEntry({ ...CATTLE_COLUMNS, ...amounts });
-  await pressButton(page, 'Edit entry');
-  await fillInputs(page, { AreaInput: '5', LiveWeightInput: '400' });
-  expect(await getVisible(page, 'TotalInput').inputValue()).toBe('60.61');
+describe('a non-terminating total', () => {
+  let page;
+
+  beforeEach(async () => {
+    const amounts = { dose: '1', doseUnit: 'mL/33kg', liveWeightKg: '264', waterL: null };
+    page = await openStoredEntry({ ...CATTLE_COLUMNS, ...amounts });
+    await pressButton(page, 'Edit entry');
+    await fillInputs(page, { AreaInput: '5', LiveWeightInput: '400' });
+  });
+
+  test('is displayed with two decimal places', async () => {
+    expect(await getVisible(page, 'TotalInput').inputValue()).toBe('60.61');
+  });
+
+  test('is exported with ten significant digits', async () => {
+    await saveForm(page, 'EntryDetail');
+    await page.getByTestId('EntryDetail').getByTestId('BackButton').click();
+    await page.getByTestId('ClientDetail').getByRole('button', { name: 'Export' }).click();
+    const { records } = await exportCsv(page);
+    expect(records[0]['Total product']).toBe('60.60606061');
+  });
+
+  test('can be replaced by a typed total with many decimal places', async () => {
+    await fillInputs(page, { TotalInput: '60.123456' });
+    expect(await getVisible(page, 'TotalInput').inputValue()).toBe('60.123456');
+  });
 });
 
 test('the recalculation of a stored total is announced', async () => {

@@ -5,7 +5,7 @@ import Notice from '../../../components/Notice.js';
 import OptionField from '../../../components/OptionField.js';
 import TextField from '../../../components/TextField.js';
 import { AMOUNT_UNITS } from '../../../domain/catalog/constants.js';
-import { formatAmount, getBaseUnit } from '../../../domain/dose/amounts.js';
+import { formatAmount, formatInputNumber, getBaseUnit } from '../../../domain/dose/amounts.js';
 import { parseDoseUnit } from '../../../domain/dose/units.js';
 import { getTotalState, TOTAL_FIELDS } from '../../../domain/logbook/formAmounts.js';
 import { useFormValues } from '../../../hooks/logbook/useFormValues.js';
@@ -13,12 +13,12 @@ import { useTranslation } from '../../../hooks/useTranslation.js';
 import AmountChoiceNotice from './AmountChoiceNotice.js';
 import { applyChanges } from './applyChanges.js';
 
-const UNIT_FIELDS = ['doseUnit', 'totalUnit'];
+const WATCHED_FIELDS = ['doseUnit', 'totalUnit', 'totalInputs'];
 
 /** The total product. It follows the calculation until the user types over it. */
 const TotalField = ({ form, isStored }) => {
   const { t } = useTranslation();
-  const { doseUnit, totalUnit } = useFormValues(form.control, UNIT_FIELDS);
+  const { doseUnit, totalUnit, totalInputs } = useFormValues(form.control, WATCHED_FIELDS);
   const baseUnit = getBaseUnit(parseDoseUnit(doseUnit).amountUnit);
   const units = AMOUNT_UNITS.filter((unit) => getBaseUnit(unit) === baseUnit);
 
@@ -34,6 +34,7 @@ const TotalField = ({ form, isStored }) => {
           label={t('dose_total')}
           isRequired
           inputMode='decimal'
+          formatValue={totalInputs === null ? formatInputNumber : undefined}
           onChangeText={() => overrideTotal()}
           style={styles.number}
           testID='TotalInput'
