@@ -65,9 +65,13 @@ export const useUserPrefetch = () => {
     queryClient.prefetchQuery({ ...createUserQuery(context, key, fetchData), ...options });
 };
 
-/** Refetches the user queries whose key starts with `key`. */
-export const invalidateUserQueries = (queryClient, key) =>
-  queryClient.invalidateQueries({ queryKey: ['user', ...key] });
+/** Marks the user queries whose key starts with `key` as stale, and refetches `refetchType` ones. */
+export const invalidateUserQueries = async (queryClient, key, { refetchType = 'active' } = {}) => {
+  const queryKey = ['user', ...key];
+  // A read that started before the write would mark its result as fresh.
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey, refetchType });
+};
 
 /**
  * Runs `writeData(context, variables)`, then refetches the user queries whose key starts with

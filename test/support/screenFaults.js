@@ -62,3 +62,21 @@ export const failFileReads = (page) =>
   page.evaluate(() => {
     Blob.prototype.text = () => Promise.reject(new Error('Simulated EIO'));
   });
+
+/**
+ * Makes the preview's `sqlite` service reject each statement that contains `sqlFragment`, where it
+ * matches the statement against a pattern. Returns the function that removes the fault.
+ */
+export const failSqlStatements = async (page, sqlFragment) => {
+  await page.evaluate((fragment) => {
+    const { test } = RegExp.prototype;
+    RegExp.prototype.test = function testOrThrow(text) {
+      if (String(text).includes(fragment)) throw new Error('Simulated disk I/O error');
+      return test.call(this, text);
+    };
+    window.removeSqlFault = () => {
+      RegExp.prototype.test = test;
+    };
+  }, sqlFragment);
+  return () => page.evaluate(() => window.removeSqlFault());
+};

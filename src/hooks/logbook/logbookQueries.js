@@ -1,19 +1,21 @@
 import { useIsMutating, useQueryClient } from '@tanstack/react-query';
-import { useUserMutation, useUserPrefetch, useUserQuery } from '../queries.js';
+import {
+  invalidateUserQueries,
+  useUserMutation,
+  useUserPrefetch,
+  useUserQuery,
+} from '../queries.js';
 
 export const LOGBOOK_KEY = 'logbook';
 
 const MUTATION_KEY = [LOGBOOK_KEY];
-const QUERY_FILTER = { queryKey: ['user', LOGBOOK_KEY] };
+const STALE_QUERY_FILTER = { queryKey: ['user', LOGBOOK_KEY], type: 'active', stale: true };
 /** Long enough for the screen that follows a form to load and finish its transition. */
 const DEFERRED_REFETCH_DELAY_MS = 1000;
 /** Keeps prefetched data from the start of a press until its screen mounts. */
 const PREFETCH_GC_TIME_MS = 1000;
 
-/**
- * A `useUserQuery` that every logbook mutation refetches. Its data is dropped with its last screen,
- * so a reopened form never starts from outdated values.
- */
+/** A `useUserQuery` that every logbook mutation refetches. Its data is dropped with its last screen. */
 export const useLogbookQuery = (key, fetchData, options) =>
   useUserQuery([LOGBOOK_KEY, ...key], fetchData, { gcTime: 0, ...options });
 
@@ -24,9 +26,12 @@ export const useLogbookPrefetch = () => {
     prefetch([LOGBOOK_KEY, ...key], fetchData, { gcTime: PREFETCH_GC_TIME_MS });
 };
 
-/** A `useUserQuery` that an open form reads once: the form's own save does not refetch it. */
+/**
+ * A `useUserQuery` that an open form reads once. Not even a catalog update refetches it, because a
+ * failed refetch would unmount the form with its typed text.
+ */
 export const useFormQuery = (key, fetchData) =>
-  useUserQuery(['logbookForm', ...key], fetchData, { gcTime: 0 });
+  useUserQuery(['logbookForm', ...key], fetchData, { gcTime: 0, staleTime: 'static' });
 
 /** A `useUserMutation` that refetches the logbook queries. */
 export const useLogbookMutation = (writeData, options) =>
@@ -45,13 +50,12 @@ export const useFormMutation = (writeData, options) =>
  */
 export const useDeferredRefetchMutation = (writeData) => {
   const queryClient = useQueryClient();
-  const refetchQueries = () => queryClient.refetchQueries({ ...QUERY_FILTER, type: 'active' });
+  const refetchStaleQueries = () =>
+    queryClient.refetchQueries(STALE_QUERY_FILTER, { cancelRefetch: false });
   return useFormMutation(writeData, {
     onSuccess: async () => {
-      // A read that started before the write would mark its result as fresh.
-      await queryClient.cancelQueries(QUERY_FILTER);
-      await queryClient.invalidateQueries({ ...QUERY_FILTER, refetchType: 'none' });
-      setTimeout(refetchQueries, DEFERRED_REFETCH_DELAY_MS);
+      await invalidateUserQueries(queryClient, [LOGBOOK_KEY], { refetchType: 'none' });
+      setTimeout(refetchStaleQueries, DEFERRED_REFETCH_DELAY_MS);
     },
   });
 };

@@ -38,6 +38,10 @@ export const useEntries = (scope, options) => {
 export const useEntry = (entryId) =>
   useLogbookQuery(['entry', entryId], (context) => getEntry(context, entryId));
 
+/** Queries one entry once, for a form's initial values. */
+export const useFormEntry = (entryId) =>
+  useFormQuery(['entry', entryId], (context) => getEntry(context, entryId));
+
 /** Queries the entry form's initial values for its route `params`. */
 export const useEntryFormValues = (params) =>
   useFormQuery(['values', params], (context) => loadEntryFormValues(context, params));

@@ -10,7 +10,7 @@ import { toFormValues } from '../../domain/logbook/formChanges.js';
 import { createIntervalsSchema } from '../../domain/logbook/formSchemas.js';
 import { joinParts } from '../../domain/product/formatProduct.js';
 import {
-  useEntry,
+  useFormEntry,
   useRecordIntervals,
   useSimilarUnknownCount,
 } from '../../hooks/logbook/useEntries.js';
@@ -27,7 +27,7 @@ const resolveIntervals = (values, ...rest) =>
 /** Records the intervals of `entryId` from the container's label. */
 const IntervalsFormScreen = ({ route }) => {
   const { t } = useTranslation();
-  const entryQuery = useEntry(route.params.entryId);
+  const entryQuery = useFormEntry(route.params.entryId);
   return (
     <RecordBoundary query={entryQuery} title={t('logbook_intervals_record')}>
       {(entry) => <IntervalsForm entry={entry} />}
