@@ -40,6 +40,10 @@ const openStoredEntry = async (columns) => {
 const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 const readText = (page, testID) => getVisible(page, testID).innerText();
 
+/** Returns the text of the entry screen once it shows `statusText` and its second render pass. */
+const readEntryDetail = (page, statusText) =>
+  waitForText(page.getByTestId('EntryDetail').filter({ hasText: 'Total product' }), statusText);
+
 test('an entry from a label use lands on the re-entry and harvest times', async () => {
   const page = await openNewEntry();
   await pickProduct(page, 'Laudis');
@@ -49,7 +53,7 @@ test('an entry from a label use lands on the re-entry and harvest times', async 
   await pickDateTime(page, 'EndTimeField', '21:30');
   await saveForm(page, 'EntryDetail');
 
-  const detailText = await waitForText(page.getByTestId('EntryDetail'), 'No entry until');
+  const detailText = await readEntryDetail(page, 'No entry until');
   expect(detailText).toMatch(/No entry until\s+21 Jan 2027, 09:30/);
   expect(detailText).toMatch(/No harvest until\s+20 Apr 2027, 21:30/);
   expect(detailText).toMatch(/Total product\s+1.2 L/);
@@ -73,7 +77,7 @@ test("a client and a site are added in place, keeping the calculator's values", 
   await saveForm(page, 'EntryForm');
   await saveForm(page, 'EntryDetail');
 
-  const detailText = await waitForText(page.getByTestId('EntryDetail'), 'Lote 3');
+  const detailText = await readEntryDetail(page, 'Lote 3');
   expect(detailText).toMatch(/Rancho Norte[^]+1.5 L\/ha[^]+12 ha[^]+2,400 L[^]+18 L/);
 });
 
