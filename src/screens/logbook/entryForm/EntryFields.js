@@ -19,8 +19,8 @@ const EntryFields = ({ form, entryId, newClientId, newSite, isAuditOpen, onAudit
       <SiteField form={form} newSite={newSite} />
       <EntryDateField control={control} />
       <ProductFields form={form} entryId={entryId} />
+      <AmountFields form={form} isStored={Boolean(entryId)} />
       <SecondPass>
-        <AmountFields form={form} isStored={Boolean(entryId)} />
         <TextField
           control={control}
           name='method'
