@@ -1,15 +1,10 @@
 import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
-import fs from 'node:fs';
 import path from 'node:path';
 import express from 'express';
-import memoize from 'lodash-es/memoize.js';
-import { parseRelease } from '../../src/domain/catalog/payload.js';
-import { REAL_PAYLOAD_PATH } from './paths.js';
+import { getBundledRelease } from './catalogApi.js';
 
-const readRelease = memoize((payloadPath) => parseRelease(fs.readFileSync(payloadPath, 'utf8')));
-
-const sendBundledRelease = (_request, response) => response.json(readRelease(REAL_PAYLOAD_PATH));
+const sendBundledRelease = (_request, response) => response.json(getBundledRelease());
 
 const getOutputDirectory = (mode) => path.resolve('build', `preview-${mode}`);
 
