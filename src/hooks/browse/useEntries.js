@@ -1,7 +1,10 @@
 import { useCallback } from 'react';
-import { keepPreviousData } from '@tanstack/react-query';
 import { listEntries } from '../../services/browse/listEntries.js';
-import { usePagedCatalogQuery, useSinglePagePrefetch } from '../search/usePagedCatalogQuery.js';
+import {
+  SEARCH_LIST_OPTIONS,
+  usePagedCatalogPrefetch,
+  usePagedCatalogQuery,
+} from '../search/usePagedCatalogQuery.js';
 import { useTranslation } from '../useTranslation.js';
 
 const getEntriesKey = (kind, text, { language }) => ['entries', kind, text, language];
@@ -12,18 +15,18 @@ export const useEntries = (kind, text) => {
   return usePagedCatalogQuery(
     getEntriesKey(kind, text, translator),
     (catalog, page) => listEntries(catalog, { kind, text, translator, page }),
-    { placeholderData: keepPreviousData },
+    SEARCH_LIST_OPTIONS,
   );
 };
 
 /** Returns a stable `prefetchEntries(kind)`, after which `useEntries(kind, '')` has its data. */
 export const useEntriesPrefetch = () => {
   const translator = useTranslation();
-  const prefetch = useSinglePagePrefetch();
+  const prefetch = usePagedCatalogPrefetch();
   return useCallback(
     (kind) =>
-      prefetch(getEntriesKey(kind, '', translator), (catalog) =>
-        listEntries(catalog, { kind, translator }),
+      prefetch(getEntriesKey(kind, '', translator), (catalog, page) =>
+        listEntries(catalog, { kind, translator, page }),
       ),
     [prefetch, translator],
   );

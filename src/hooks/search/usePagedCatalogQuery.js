@@ -1,35 +1,31 @@
 import { useCallback } from 'react';
-import { useQueryClient } from '@tanstack/react-query';
+import { keepPreviousData, useQueryClient } from '@tanstack/react-query';
 import { useAppContext } from '../useAppContext.js';
-import { usePagedQuery } from '../usePagedQuery.js';
+import { createPagedQuery, usePagedQuery } from '../usePagedQuery.js';
+
+/** For a list under a search box. Each keystroke reads the first page, so it is one screen long. */
+export const SEARCH_LIST_OPTIONS = { firstPageSize: 14, placeholderData: keepPreviousData };
 
 const toQueryKey = (key) => ['catalog', ...key];
+
+const bindCatalog = (catalog, fetchPage) => (page) =>
+  catalog.read((database) => fetchPage(database, page));
 
 /** `usePagedQuery` over `fetchPage(catalogDatabase, page)`. */
 export const usePagedCatalogQuery = (key, fetchPage, options) => {
   const { catalog } = useAppContext();
-  return usePagedQuery(
-    toQueryKey(key),
-    (page) => catalog.read((database) => fetchPage(database, page)),
-    options,
-  );
+  return usePagedQuery(toQueryKey(key), bindCatalog(catalog, fetchPage), options);
 };
 
-/**
- * Returns a stable `prefetch(key, fetchAllRows)`, which fills the cache of a `usePagedCatalogQuery`
- * whose first page has all of its rows.
- */
-export const useSinglePagePrefetch = () => {
+/** Returns a stable `prefetch(key, fetchPage)`, which fills the cache of a `usePagedCatalogQuery`. */
+export const usePagedCatalogPrefetch = () => {
   const { catalog } = useAppContext();
   const queryClient = useQueryClient();
   return useCallback(
-    (key, fetchAllRows) =>
-      queryClient.prefetchInfiniteQuery({
-        queryKey: toQueryKey(key),
-        queryFn: () => catalog.read(fetchAllRows),
-        initialPageParam: { offset: 0 },
-        getNextPageParam: () => undefined,
-      }),
+    (key, fetchPage) =>
+      queryClient.prefetchInfiniteQuery(
+        createPagedQuery(toQueryKey(key), bindCatalog(catalog, fetchPage)),
+      ),
     [catalog, queryClient],
   );
 };

@@ -1,11 +1,10 @@
-import { keepPreviousData } from '@tanstack/react-query';
 import { searchProducts } from '../../services/search/searchProducts.js';
-import { usePagedCatalogQuery } from './usePagedCatalogQuery.js';
+import { SEARCH_LIST_OPTIONS, usePagedCatalogQuery } from './usePagedCatalogQuery.js';
 
 /** Pages through the products that match `text`. See `usePagedCatalogQuery`. */
 export const useProductSearch = (text) =>
   usePagedCatalogQuery(
     ['productSearch', text],
     (catalog, page) => searchProducts(catalog, text, page),
-    { placeholderData: keepPreviousData },
+    SEARCH_LIST_OPTIONS,
   );

@@ -6,6 +6,8 @@ import { pauseSecondPass } from '../../support/pauseSecondPass.js';
 import { createTestContext } from '../../support/testContext.js';
 
 const RESIZED_VIEWPORT = { width: 360, height: 640 };
+/** Taller than the first page of matches, so the list cannot scroll to load its next page. */
+const TALL_VIEWPORT = { width: 768, height: 2400 };
 
 const findMatch = async (text, offset) => {
   const { catalog } = await createTestContext();
@@ -13,8 +15,8 @@ const findMatch = async (text, offset) => {
   return product;
 };
 
-const openProductPicker = async () => {
-  const page = await openApp('/calculator');
+const openProductPicker = async (options) => {
+  const page = await openApp('/calculator', options);
   await getVisible(page, 'CalculatorProductField').click();
   return page;
 };
@@ -48,6 +50,14 @@ test('scrolling the product picker loads its next page', async () => {
   const row = getVisible(page, 'ProductRow').filter({ hasText: registrationNo }).first();
   await scrollUntilVisible(getVisible(page, 'ProductPickerSheet'), row);
   expect(await row.innerText()).toMatch(/mancozeb/i);
+});
+
+test('a first page that is shorter than the screen is followed by the next', async () => {
+  const { registrationNo } = await findMatch('mancozeb', 18);
+  const page = await openProductPicker(TALL_VIEWPORT);
+  await getVisible(page, 'SheetSearchInput').pressSequentially('mancozeb');
+  await waitForText(getVisible(page, 'ProductRow'), registrationNo);
+  expect(await getVisible(page, 'ProductRow').nth(18).innerText()).toMatch(/mancozeb/i);
 });
 
 test.each([
