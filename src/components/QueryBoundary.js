@@ -1,15 +1,14 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useTheme } from '../hooks/useTheme.js';
 import { useTranslation } from '../hooks/useTranslation.js';
 import Button from './Button.js';
 import EmptyState from './EmptyState.js';
+import Spinner from './Spinner.js';
 
 /** Renders the loading or error state of a React Query result, and then `children(data)`. */
 const QueryBoundary = ({ query, children }) => {
   const navigation = useNavigation();
-  const { colors } = useTheme();
   const { t } = useTranslation();
 
   if (query.error?.isUserDataDamaged) {
@@ -26,11 +25,7 @@ const QueryBoundary = ({ query, children }) => {
       </EmptyState>
     );
   }
-  if (query.isPending) {
-    return (
-      <ActivityIndicator aria-label={t('loading')} color={colors.action} style={styles.spinner} />
-    );
-  }
+  if (query.isPending) return <Spinner style={styles.spinner} />;
   return children(query.data);
 };
 

@@ -1,9 +1,8 @@
 import { useEffect, useState } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
+import Spinner from '../../components/Spinner.js';
 import { useIsLogbookMutating } from '../../hooks/logbook/logbookQueries.js';
-import { useTheme } from '../../hooks/useTheme.js';
-import { useTranslation } from '../../hooks/useTranslation.js';
 
 /**
  * Shows `children` only while no logbook write is running and every one of `queries` is fresh or has
@@ -11,8 +10,6 @@ import { useTranslation } from '../../hooks/useTranslation.js';
  * position and do not re-render. Whatever shows a stored interval must be inside one.
  */
 const FreshDataBoundary = ({ queries, children }) => {
-  const { colors } = useTheme();
-  const { t } = useTranslation();
   const isFocused = useIsFocused();
   const isMutating = useIsLogbookMutating();
   const staleQueries = queries.filter((query) => query.isStale && !query.isError);
@@ -34,13 +31,7 @@ const FreshDataBoundary = ({ queries, children }) => {
       >
         {freshChildren}
       </View>
-      {isHidden && (
-        <ActivityIndicator
-          aria-label={t('loading')}
-          color={colors.action}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {isHidden && <Spinner style={StyleSheet.absoluteFill} />}
     </View>
   );
 };
