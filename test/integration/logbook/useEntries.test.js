@@ -1,17 +1,10 @@
 import { act, createElement } from 'react';
-import { QueryClientProvider } from '@tanstack/react-query';
 import times from 'lodash-es/times.js';
-import { create } from 'react-test-renderer';
 import { useDeleteEntry, useEntries } from '../../../src/hooks/logbook/useEntries.js';
 import { createQueryClient } from '../../../src/hooks/queries.js';
-import { AppContext } from '../../../src/hooks/useAppContext.js';
 import { buildClient, buildEntry, insertLogbook } from '../../support/logbookFactory.js';
+import { renderWithContext } from '../../support/renderWithContext.js';
 import { createTestContext } from '../../support/testContext.js';
-
-Object.assign(globalThis, {
-  IS_REACT_ACT_ENVIRONMENT: true,
-  IS_REACT_NATIVE_TEST_ENVIRONMENT: true,
-});
 
 /** One more than a page. */
 const ENTRY_COUNT = 41;
@@ -32,9 +25,10 @@ const renderHooks = async (overrides) => {
     isStale: query.isStale,
     ...rest,
   }));
-  const value = { ...context, ...overrides };
-  const caller = createElement(AppContext, { value }, createElement(HookCaller, { onRender }));
-  await act(() => create(createElement(QueryClientProvider, { client: queryClient }, caller)));
+  await renderWithContext(createElement(HookCaller, { onRender }), {
+    context: { ...context, ...overrides },
+    queryClient,
+  });
   return () => onRender.mock.results.at(-1).value;
 };
 

@@ -1,17 +1,8 @@
 import { act, createElement } from 'react';
-import { notifyManager, QueryClientProvider } from '@tanstack/react-query';
-import { create } from 'react-test-renderer';
 import { createQueryClient } from '../../../src/hooks/queries.js';
 import { useCatalogSearch } from '../../../src/hooks/search/useCatalogSearch.js';
-import { AppContext } from '../../../src/hooks/useAppContext.js';
+import { renderWithContext } from '../../support/renderWithContext.js';
 import { createTestContext } from '../../support/testContext.js';
-
-Object.assign(globalThis, {
-  IS_REACT_ACT_ENVIRONMENT: true,
-  IS_REACT_NATIVE_TEST_ENVIRONMENT: true,
-});
-// Observers are notified within `act` instead of from a timer.
-notifyManager.setScheduler(queueMicrotask);
 
 const AnsweredText = ({ text }) => useCatalogSearch(text).data?.text ?? null;
 
@@ -25,20 +16,14 @@ const renderSearch = async () => {
     new Promise((resolve) => heldReads.push({ answer: catalog.read(callback), resolve }));
   const context = { catalog: { read } };
   const typedTexts = [];
-  const renderer = await act(() => create(null));
+  const { getOutput, rerender } = await renderWithContext(null, { context, queryClient });
 
   return {
-    getAnsweredText: () => renderer.toJSON(),
-    typeText: (text) =>
-      act(async () => {
-        typedTexts.push(text);
-        const search = createElement(
-          AppContext,
-          { value: context },
-          createElement(AnsweredText, { text }),
-        );
-        renderer.update(createElement(QueryClientProvider, { client: queryClient }, search));
-      }),
+    getAnsweredText: getOutput,
+    typeText: (text) => {
+      typedTexts.push(text);
+      return rerender(createElement(AnsweredText, { text }));
+    },
     deliverAnswer: (text) =>
       act(async () => {
         const { answer, resolve } = heldReads[typedTexts.indexOf(text)];
