@@ -63,6 +63,13 @@ export const failFileReads = (page) =>
     Blob.prototype.text = () => Promise.reject(new Error('Simulated EIO'));
   });
 
+/** For `failSqlStatements`: a fragment of the statement that reads each kind of row. */
+export const SQL_FRAGMENTS = {
+  clients: 'AS lastEntryDate',
+  sites: 'SELECT id, name, areaHa FROM sites',
+  product: 'FROM recordScopes',
+};
+
 /**
  * Makes the preview's `sqlite` service reject each statement that contains `sqlFragment`, where it
  * matches the statement against a pattern. Returns the function that removes the fault.

@@ -27,7 +27,8 @@ export const useCalculator = (initialProduct, initialUseId) => {
     tradeName: initialProduct?.tradeName,
     useId: initialUseId,
   });
-  const { data: product } = useProduct(selection.productId);
+  const productQuery = useProduct(selection.productId);
+  const product = productQuery.data;
   const form = useForm({
     defaultValues: applyLabelUse(EMPTY_CALCULATOR_FORM, findUse(initialProduct, initialUseId)),
     resolver: resolveForm,
@@ -61,6 +62,7 @@ export const useCalculator = (initialProduct, initialUseId) => {
   return {
     form,
     selection,
+    productQuery,
     product,
     use: findUse(product, selection.useId),
     selectProduct,

@@ -6,6 +6,7 @@ import Card from '../../components/Card.js';
 import LabelUseSheet from '../../components/LabelUseSheet.js';
 import { formatUseName } from '../../domain/product/formatProduct.js';
 import ProductPickerSheet from '../../components/ProductPickerSheet.js';
+import QueryErrorNotice from '../../components/QueryErrorNotice.js';
 import SelectField from '../../components/SelectField.js';
 import ToxicBadge from '../../components/ToxicBadge.js';
 import { getLabelRange } from '../../domain/dose/labelDose.js';
@@ -13,7 +14,7 @@ import { useTranslation } from '../../hooks/useTranslation.js';
 
 /** The optional product, its use row, and what the label says about that use. */
 const ProductSection = ({ calculator }) => {
-  const { selection, product, use, selectProduct, selectUse } = calculator;
+  const { selection, productQuery, product, use, selectProduct, selectUse } = calculator;
   const { t } = useTranslation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const isWithdrawn = Boolean(selection.productId) && product === null;
@@ -36,6 +37,9 @@ const ProductSection = ({ calculator }) => {
         onSelect={selectProduct}
         onClose={() => setIsPickerOpen(false)}
       />
+      {productQuery.isError && (
+        <QueryErrorNotice query={productQuery} message={t('dose_label_load_error')} />
+      )}
       {product?.hasUseTable && <UseField uses={product.uses} use={use} onSelect={selectUse} />}
       {product && <LabelCard product={product} use={use} />}
     </>

@@ -1,10 +1,13 @@
+import { installLogbook, saveForm } from '../logbookActions.js';
 import { buildClient, buildEntry } from '../logbookFactory.js';
 import {
   failFileReads,
   failNextFileWrite,
+  failSqlStatements,
   installFullDatabase,
   interceptRequest,
   relaunchWithPendingUserDatabase,
+  SQL_FRAGMENTS,
   triggerRenderingError,
 } from '../screenFaults.js';
 
@@ -23,6 +26,24 @@ export default {
     await visit('startup-loading');
     await catalogRead.fulfill({ body: '' });
     await visit('startup-failed', 'RecoveryScreen');
+  },
+  reads: async ({ page, press, fill, visit }) => {
+    await press('CalculatorShortcut');
+    await press('CalculatorProductField');
+    await failSqlStatements(page, SQL_FRAGMENTS.product);
+    await fill({ SheetSearchInput: 'Clavis' });
+    await press('ProductRow', 'Clavis');
+    await visit('calculator-product-failed', 'QueryErrorNotice');
+
+    await installLogbook(page, { clients: [buildClient()] });
+    await press('ClientRow');
+    await press('AddEntryButton');
+    await press('NewClientButton');
+    await fill({ NameInput: 'Rancho Sur' });
+    await failSqlStatements(page, SQL_FRAGMENTS.clients);
+    await failSqlStatements(page, SQL_FRAGMENTS.sites);
+    await saveForm(page, 'EntryForm');
+    await visit('entry-client-failed', 'QueryErrorNotice');
   },
   storage: async ({ page, press, fill, closePanel, visit }) => {
     await installFullDatabase(page, ['clients', 'calcPresets'], {

@@ -1,6 +1,7 @@
 export default {
   dose_label: 'Dose',
   dose_on_label: 'Label dose',
+  dose_label_load_error: 'The product could not be loaded. Check the dose on its label.',
   dose_total: 'Total product',
   dose_unit: 'Unit',
   dose_unit_title: 'Dose unit',

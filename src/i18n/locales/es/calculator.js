@@ -1,6 +1,7 @@
 export default {
   dose_label: 'Dosis',
   dose_on_label: 'Dosis de la etiqueta',
+  dose_label_load_error: 'No se pudo cargar el producto. Revisa la dosis en su etiqueta.',
   dose_total: 'Producto total',
   dose_unit: 'Unidad',
   dose_unit_title: 'Unidad de la dosis',

@@ -10,6 +10,7 @@ export default {
   logbook_missing: 'Este registro ya no existe.',
   logbook_name_duplicate: 'Ese nombre ya existe. Escribe otro.',
   logbook_clients: 'Clientes',
+  logbook_clients_load_error: 'No se pudieron cargar los clientes.',
   logbook_client: 'Cliente',
   logbook_client_add: 'Agregar cliente',
   logbook_client_new: 'Nuevo cliente',
@@ -34,6 +35,7 @@ export default {
   },
   logbook_delete_title: '¿Eliminar «%{name}»?',
   logbook_sites: 'Sitios',
+  logbook_sites_load_error: 'No se pudieron cargar los sitios.',
   logbook_site: 'Sitio',
   logbook_no_site: 'Sin sitio',
   logbook_sites_empty:

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import ClientPickerSheet from '../../../components/ClientPickerSheet.js';
+import QueryErrorNotice from '../../../components/QueryErrorNotice.js';
 import SelectField from '../../../components/SelectField.js';
 import { getClientChanges } from '../../../domain/logbook/formChanges.js';
 import { useClients } from '../../../hooks/logbook/useClients.js';
@@ -16,7 +17,8 @@ const selectClient = (form, clientId) =>
 const ClientField = ({ form, newClientId }) => {
   const navigation = useNavigation();
   const { t } = useTranslation();
-  const { data: clients } = useClients();
+  const clientsQuery = useClients();
+  const clients = clientsQuery.data;
   const { value: clientId, error } = useFormField(form.control, 'clientId');
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const hasNoClients = clients?.length === 0;
@@ -24,6 +26,10 @@ const ClientField = ({ form, newClientId }) => {
   useEffect(() => {
     if (newClientId) selectClient(form, newClientId);
   }, [form, newClientId]);
+
+  if (clientsQuery.isError) {
+    return <QueryErrorNotice query={clientsQuery} message={t('logbook_clients_load_error')} />;
+  }
 
   const openClientForm = () => navigation.navigate('ClientForm', { isForEntry: true });
 

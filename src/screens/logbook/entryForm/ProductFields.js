@@ -2,6 +2,7 @@ import { useState } from 'react';
 import CropPickerSheet from '../../../components/CropPickerSheet.js';
 import OptionField from '../../../components/OptionField.js';
 import ProductPickerSheet from '../../../components/ProductPickerSheet.js';
+import QueryErrorNotice from '../../../components/QueryErrorNotice.js';
 import SelectField from '../../../components/SelectField.js';
 import TextField from '../../../components/TextField.js';
 import { showToast } from '../../../components/ToastHost.js';
@@ -46,7 +47,8 @@ const ProductFields = ({ form, entryId }) => {
   const { value: tradeName, error: productError } = useFormField(control, 'tradeName');
   const { value: cropText, error: cropError } = useFormField(control, 'cropText');
   const { productId, cropId, cropNameEn } = values;
-  const { data: product } = useProduct(productId);
+  const productQuery = useProduct(productId);
+  const product = productQuery.data;
   const loadProductAndCrop = useProductAndCropLoader();
   const [openPicker, setOpenPicker] = useState(null);
 
@@ -91,6 +93,9 @@ const ProductFields = ({ form, entryId }) => {
         onPress={() => setOpenPicker('product')}
         testID='ProductField'
       />
+      {productQuery.isError && (
+        <QueryErrorNotice query={productQuery} message={t('dose_label_load_error')} />
+      )}
       <LiveRepeatedGroupNotice control={control} entryId={entryId} />
       <SelectField
         label={t('logbook_crop')}

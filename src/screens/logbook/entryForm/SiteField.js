@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import OptionField from '../../../components/OptionField.js';
+import QueryErrorNotice from '../../../components/QueryErrorNotice.js';
 import { formatSiteSubtitle } from '../../../domain/logbook/formatSite.js';
 import { getSiteChanges } from '../../../domain/logbook/formChanges.js';
 import { useFormValues } from '../../../hooks/logbook/useFormValues.js';
@@ -18,13 +19,17 @@ const SiteField = ({ form, newSite }) => {
   const navigation = useNavigation();
   const { t } = useTranslation();
   const { clientId, siteId } = useFormValues(form.control, WATCHED_FIELDS);
-  const { data: sites = [] } = useSites(clientId);
+  const sitesQuery = useSites(clientId);
+  const sites = sitesQuery.data ?? [];
 
   useEffect(() => {
     if (newSite) selectSite(form, newSite);
   }, [form, newSite]);
 
   if (!clientId) return null;
+  if (sitesQuery.isError) {
+    return <QueryErrorNotice query={sitesQuery} message={t('logbook_sites_load_error')} />;
+  }
 
   const options = [
     { value: '', label: t('logbook_no_site') },

@@ -1,0 +1,63 @@
+import { getVisible, openApp, waitForText } from '../support/browserApp.js';
+import { selectProduct } from '../support/calculatorActions.js';
+import { addClient, installLogbook, saveForm } from '../support/logbookActions.js';
+import { buildClient, buildEntry } from '../support/logbookFactory.js';
+import { findProductId } from '../support/realProducts.js';
+import { failSqlStatements, SQL_FRAGMENTS } from '../support/screenFaults.js';
+
+const readNotice = (page) => getVisible(page, 'QueryErrorNotice').innerText();
+
+const fillNewClientFromEntryForm = async () => {
+  const page = await openApp('/logbook', { locale: 'en-US' });
+  await addClient(page, 'Rancho Norte');
+  await getVisible(page, 'AddEntryButton').click();
+  await getVisible(page, 'NewClientButton').click();
+  await getVisible(page, 'NameInput').fill('Rancho Sur');
+  return page;
+};
+
+describe('the client list fails after a client is added from the entry form', () => {
+  let page;
+  let removeFault;
+
+  beforeEach(async () => {
+    page = await fillNewClientFromEntryForm();
+    removeFault = await failSqlStatements(page, SQL_FRAGMENTS.clients);
+    await saveForm(page, 'EntryForm');
+  });
+
+  test('the form names the failure', async () => {
+    expect(await readNotice(page)).toContain('The clients could not be loaded');
+  });
+
+  test('a retry shows the added client as selected', async () => {
+    await removeFault();
+    await getVisible(page, 'RetryQueryButton').click();
+    expect(await waitForText(getVisible(page, 'ClientField'), 'Rancho')).toBe('Rancho Sur');
+  });
+});
+
+test("the entry form names a failure to read a new client's sites", async () => {
+  const page = await fillNewClientFromEntryForm();
+  await failSqlStatements(page, SQL_FRAGMENTS.sites);
+  await saveForm(page, 'EntryForm');
+  expect(await readNotice(page)).toContain('The sites could not be loaded');
+});
+
+test("the entry form names a failure to read the entry's product", async () => {
+  const page = await openApp('/logbook', { locale: 'en-US' });
+  const entries = [buildEntry({ productId: findProductId('Clavis') })];
+  await installLogbook(page, { clients: [buildClient()], entries });
+  await getVisible(page, 'ClientRow').click();
+  await getVisible(page, 'EntryRow').click();
+  await failSqlStatements(page, SQL_FRAGMENTS.product);
+  await page.getByRole('button', { name: 'Edit entry' }).click();
+  expect(await readNotice(page)).toContain('The product could not be loaded');
+});
+
+test('the calculator names a failure to read the picked product', async () => {
+  const page = await openApp('/calculator', { locale: 'en-US' });
+  await failSqlStatements(page, SQL_FRAGMENTS.product);
+  await selectProduct(page, 'Clavis');
+  expect(await readNotice(page)).toContain('The product could not be loaded');
+});
