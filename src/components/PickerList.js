@@ -3,6 +3,7 @@ import { useTranslation } from '../hooks/useTranslation.js';
 import Button from './Button.js';
 import EmptyState from './EmptyState.js';
 import QueryBoundary from './QueryBoundary.js';
+import QueryErrorNotice from './QueryErrorNotice.js';
 import SheetList from './SheetList.js';
 
 /**
@@ -34,6 +35,11 @@ const PickerList = ({
         <QueryBoundary query={itemsQuery}>
           {() => <EmptyState message={emptyMessage ?? t('no_matches')} />}
         </QueryBoundary>
+      }
+      ListFooterComponent={
+        itemsQuery.isFetchNextPageError ? (
+          <QueryErrorNotice query={itemsQuery} message={t('error_load')} />
+        ) : null
       }
       footer={
         Boolean(onSelectText && typedText) && (

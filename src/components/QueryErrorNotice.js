@@ -3,7 +3,7 @@ import { useTranslation } from '../hooks/useTranslation.js';
 import Button from './Button.js';
 import Notice from './Notice.js';
 
-/** The `message` and retry button of a failed `query`, inside a form that must stay mounted. */
+/** The `message` and retry button of a failed `query`, among content that stays on screen. */
 const QueryErrorNotice = ({ query, message }) => {
   const { t } = useTranslation();
   return (
@@ -12,7 +12,7 @@ const QueryErrorNotice = ({ query, message }) => {
         variant='outlined'
         isCompact
         label={t('retry')}
-        onPress={() => query.refetch()}
+        onPress={() => (query.isFetchNextPageError ? query.fetchNextPage() : query.refetch())}
         style={styles.button}
         testID='RetryQueryButton'
       />

@@ -68,6 +68,9 @@ export const SQL_FRAGMENTS = {
   clients: 'AS lastEntryDate',
   sites: 'SELECT id, name, areaHa FROM sites',
   product: 'FROM recordScopes',
+  productMatches: 'page.sortOrder',
+  repeatedGroup: 'SELECT tradeName, date, rotationKeys',
+  sameRegistration: 'AND records.hasUseTable ORDER BY products.sortOrder',
 };
 
 /**

@@ -73,7 +73,7 @@ const EntryDetail = ({ entryQuery }) => {
           <QueryBoundary query={siteQuery}>
             {(site) => site && <SiteCard site={site} showsClient />}
           </QueryBoundary>
-          <RepeatedGroupNotice previous={repeatedGroupQuery.data} />
+          <RepeatedGroupNotice query={repeatedGroupQuery} />
           <ButtonRow>
             <Button
               variant='outlined'

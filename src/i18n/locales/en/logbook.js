@@ -142,6 +142,7 @@ export default {
     one: 'And 1 more entry to check',
     other: 'And %{countText} more entries to check',
   },
+  logbook_rotation_load_error: 'The rotation of resistance groups could not be checked.',
   logbook_rotation_title: '%{groups}: repeated resistance group',
   logbook_rotation_message:
     'Already applied here with %{tradeName} on %{date}. Alternating groups delays resistance.',

@@ -41,6 +41,8 @@ export default {
   product_no_uses_message:
     'The catalog has no doses for this product. Take the one on the container label to calculate or log.',
   product_report_missing: 'Send a sheet or a correction',
+  product_same_registration_load_error:
+    'The other names under this registration could not be loaded.',
   product_same_registration: {
     one: 'Another name under this registration has a table. Its doses belong to that product: check your label.',
     other:

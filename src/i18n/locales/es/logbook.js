@@ -149,6 +149,7 @@ export default {
     one: 'Y 1 aplicación más por revisar',
     other: 'Y %{countText} aplicaciones más por revisar',
   },
+  logbook_rotation_load_error: 'No se pudo revisar la rotación de grupos de resistencia.',
   logbook_rotation_title: '%{groups}: grupo de resistencia repetido',
   logbook_rotation_message:
     'Ya se aplicó aquí con %{tradeName} el %{date}. Alternar grupos retrasa la resistencia.',

@@ -41,6 +41,8 @@ export default {
   product_no_uses_message:
     'El catálogo no tiene las dosis de este producto. Toma la de la etiqueta del envase para calcular o registrar.',
   product_report_missing: 'Enviar ficha o corrección',
+  product_same_registration_load_error:
+    'No se pudieron cargar los otros nombres con este registro.',
   product_same_registration: {
     one: 'Otro nombre con este registro sí tiene tabla. Sus dosis son de ese producto: confirma en tu etiqueta.',
     other:

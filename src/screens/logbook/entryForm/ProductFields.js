@@ -144,8 +144,8 @@ const ProductFields = ({ form, entryId }) => {
 
 const LiveRepeatedGroupNotice = ({ control, entryId }) => {
   const values = useFormValues(control, ROTATION_FIELDS);
-  const { data: previous } = useFormRepeatedGroup({ ...values, id: entryId });
-  return <RepeatedGroupNotice previous={previous} />;
+  const query = useFormRepeatedGroup({ ...values, id: entryId });
+  return <RepeatedGroupNotice query={query} />;
 };
 
 export default ProductFields;

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
 import AppText from '../../../components/AppText.js';
 import Button from '../../../components/Button.js';
+import QueryErrorNotice from '../../../components/QueryErrorNotice.js';
 import { useSameRegistrationSheets } from '../../../hooks/product/useRelatedProducts.js';
 import { useTranslation } from '../../../hooks/useTranslation.js';
 
@@ -9,7 +10,10 @@ import { useTranslation } from '../../../hooks/useTranslation.js';
 const SameRegistrationLinks = ({ productId }) => {
   const navigation = useNavigation();
   const { t } = useTranslation();
-  const { data: sheetProducts = [] } = useSameRegistrationSheets(productId);
+  const query = useSameRegistrationSheets(productId);
+  if (query.isError)
+    return <QueryErrorNotice query={query} message={t('product_same_registration_load_error')} />;
+  const sheetProducts = query.data ?? [];
   if (sheetProducts.length === 0) return null;
   return (
     <>

@@ -16,6 +16,15 @@ const fillNewClientFromEntryForm = async () => {
   return page;
 };
 
+const openStoredEntry = async (columns) => {
+  const page = await openApp('/logbook', { locale: 'en-US' });
+  await installLogbook(page, { clients: [buildClient()], entries: [buildEntry(columns)] });
+  await getVisible(page, 'ClientRow').click();
+  await getVisible(page, 'EntryRow').click();
+  await getVisible(page, 'RepeatEntryButton').waitFor();
+  return page;
+};
+
 describe('the client list fails after a client is added from the entry form', () => {
   let page;
   let removeFault;
@@ -26,7 +35,7 @@ describe('the client list fails after a client is added from the entry form', ()
     await saveForm(page, 'EntryForm');
   });
 
-  test('the form names the failure', async () => {
+  test('the form shows an error', async () => {
     expect(await readNotice(page)).toContain('The clients could not be loaded');
   });
 
@@ -37,27 +46,38 @@ describe('the client list fails after a client is added from the entry form', ()
   });
 });
 
-test("the entry form names a failure to read a new client's sites", async () => {
+test("the entry form shows an error when reading a new client's sites fails", async () => {
   const page = await fillNewClientFromEntryForm();
   await failSqlStatements(page, SQL_FRAGMENTS.sites);
   await saveForm(page, 'EntryForm');
   expect(await readNotice(page)).toContain('The sites could not be loaded');
 });
 
-test("the entry form names a failure to read the entry's product", async () => {
-  const page = await openApp('/logbook', { locale: 'en-US' });
-  const entries = [buildEntry({ productId: findProductId('Clavis') })];
-  await installLogbook(page, { clients: [buildClient()], entries });
-  await getVisible(page, 'ClientRow').click();
-  await getVisible(page, 'EntryRow').click();
+test('the entry form shows an error when reading its product fails', async () => {
+  const page = await openStoredEntry({ productId: findProductId('Clavis') });
   await failSqlStatements(page, SQL_FRAGMENTS.product);
   await page.getByRole('button', { name: 'Edit entry' }).click();
   expect(await readNotice(page)).toContain('The product could not be loaded');
 });
 
-test('the calculator names a failure to read the picked product', async () => {
+test('the entry form shows an error when the repeated group check fails', async () => {
+  const page = await openStoredEntry({ rotationKeys: 'IRAC 5' });
+  await failSqlStatements(page, SQL_FRAGMENTS.repeatedGroup);
+  await getVisible(page, 'RepeatEntryButton').click();
+  expect(await readNotice(page)).toContain('resistance groups could not be checked');
+});
+
+test('the calculator shows an error when reading the picked product fails', async () => {
   const page = await openApp('/calculator', { locale: 'en-US' });
   await failSqlStatements(page, SQL_FRAGMENTS.product);
   await selectProduct(page, 'Clavis');
   expect(await readNotice(page)).toContain('The product could not be loaded');
+});
+
+test('a product shows an error when reading the names under its registration fails', async () => {
+  const page = await openApp('/', { locale: 'en-US' });
+  await failSqlStatements(page, SQL_FRAGMENTS.sameRegistration);
+  await getVisible(page, 'SearchInput').fill('MON 79360');
+  await getVisible(page, 'ProductRow').first().click();
+  expect(await readNotice(page)).toContain('names under this registration could not be loaded');
 });
