@@ -1,10 +1,7 @@
 import { useCallback } from 'react';
 import { listEntries } from '../../services/browse/listEntries.js';
-import {
-  SEARCH_LIST_OPTIONS,
-  usePagedCatalogPrefetch,
-  usePagedCatalogQuery,
-} from '../search/usePagedCatalogQuery.js';
+import { usePagedCatalogPrefetch } from '../search/usePagedCatalogQuery.js';
+import { useSearchListQuery } from '../search/useSearchListQuery.js';
 import { useTranslation } from '../useTranslation.js';
 
 const getEntriesKey = (kind, text, { language }) => ['entries', kind, text, language];
@@ -12,10 +9,8 @@ const getEntriesKey = (kind, text, { language }) => ['entries', kind, text, lang
 /** Pages through the catalog entries of `kind` that match `text`; all of them when it is blank. */
 export const useEntries = (kind, text) => {
   const translator = useTranslation();
-  return usePagedCatalogQuery(
-    getEntriesKey(kind, text, translator),
-    (catalog, page) => listEntries(catalog, { kind, text, translator, page }),
-    SEARCH_LIST_OPTIONS,
+  return useSearchListQuery(getEntriesKey(kind, text, translator), (catalog, page) =>
+    listEntries(catalog, { kind, text, translator, page }),
   );
 };
 

@@ -1,10 +1,7 @@
 import { useCallback } from 'react';
-import { keepPreviousData, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useAppContext } from '../useAppContext.js';
 import { createPagedQuery, usePagedQuery } from '../usePagedQuery.js';
-
-/** For a list under a search box. Each keystroke reads the first page, so it is one screen long. */
-export const SEARCH_LIST_OPTIONS = { firstPageSize: 14, placeholderData: keepPreviousData };
 
 const toQueryKey = (key) => ['catalog', ...key];
 

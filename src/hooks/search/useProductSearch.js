@@ -1,10 +1,8 @@
 import { searchProducts } from '../../services/search/searchProducts.js';
-import { SEARCH_LIST_OPTIONS, usePagedCatalogQuery } from './usePagedCatalogQuery.js';
+import { useSearchListQuery } from './useSearchListQuery.js';
 
-/** Pages through the products that match `text`. See `usePagedCatalogQuery`. */
+/** Pages through the products that match `text`. See `useSearchListQuery`. */
 export const useProductSearch = (text) =>
-  usePagedCatalogQuery(
-    ['productSearch', text],
-    (catalog, page) => searchProducts(catalog, text, page),
-    SEARCH_LIST_OPTIONS,
+  useSearchListQuery(['productSearch', text], (catalog, page) =>
+    searchProducts(catalog, text, page),
   );

@@ -3,11 +3,13 @@ import { getVisible, openApp, waitForText } from '../../support/browserApp.js';
 import { scrollUntilVisible } from '../../support/locators.js';
 import { addClient } from '../../support/logbookActions.js';
 import { pauseSecondPass } from '../../support/pauseSecondPass.js';
+import { failSqlStatements, SQL_FRAGMENTS } from '../../support/screenFaults.js';
 import { createTestContext } from '../../support/testContext.js';
 
 const RESIZED_VIEWPORT = { width: 360, height: 640 };
-/** Taller than the first page of matches, so the list cannot scroll to load its next page. */
-const TALL_VIEWPORT = { width: 768, height: 2400 };
+const TABLET_VIEWPORT = { width: 800, height: 1366 };
+/** Beyond the first page of matches, on a phone and on a tablet. */
+const SECOND_PAGE_OFFSET = 45;
 
 const findMatch = async (text, offset) => {
   const { catalog } = await createTestContext();
@@ -19,6 +21,14 @@ const openProductPicker = async (options) => {
   const page = await openApp('/calculator', options);
   await getVisible(page, 'CalculatorProductField').click();
   return page;
+};
+
+/** Scrolls to a row of the second page of the matches of `text`, and returns its text. */
+const scrollToSecondPage = async (page, text) => {
+  const { registrationNo } = await findMatch(text, SECOND_PAGE_OFFSET);
+  const row = getVisible(page, 'ProductRow').filter({ hasText: registrationNo }).first();
+  await scrollUntilVisible(getVisible(page, 'ProductPickerSheet'), row);
+  return row.innerText();
 };
 
 test('the rows below the first ones follow the query too', async () => {
@@ -44,20 +54,27 @@ test('a resize and a keystroke during the second pass cause no rendering error',
 });
 
 test('scrolling the product picker loads its next page', async () => {
-  const { registrationNo } = await findMatch('mancozeb', 45);
   const page = await openProductPicker();
   await getVisible(page, 'SheetSearchInput').fill('mancozeb');
-  const row = getVisible(page, 'ProductRow').filter({ hasText: registrationNo }).first();
-  await scrollUntilVisible(getVisible(page, 'ProductPickerSheet'), row);
-  expect(await row.innerText()).toMatch(/mancozeb/i);
+  expect(await scrollToSecondPage(page, 'mancozeb')).toMatch(/mancozeb/i);
 });
 
-test('a first page that is shorter than the screen is followed by the next', async () => {
-  const { registrationNo } = await findMatch('mancozeb', 18);
-  const page = await openProductPicker(TALL_VIEWPORT);
-  await getVisible(page, 'SheetSearchInput').pressSequentially('mancozeb');
-  await waitForText(getVisible(page, 'ProductRow'), registrationNo);
-  expect(await getVisible(page, 'ProductRow').nth(18).innerText()).toMatch(/mancozeb/i);
+test('a tablet loads the next page after keystrokes that return the same rows', async () => {
+  const page = await openProductPicker(TABLET_VIEWPORT);
+  await getVisible(page, 'SheetSearchInput').pressSequentially('mancozeb ');
+  expect(await scrollToSecondPage(page, 'mancozeb')).toMatch(/mancozeb/i);
+});
+
+test('a retry loads the page that failed', async () => {
+  const page = await openProductPicker();
+  await getVisible(page, 'SheetSearchInput').fill('mancozeb');
+  await getVisible(page, 'ProductRow').first().waitFor();
+  const removeFault = await failSqlStatements(page, SQL_FRAGMENTS.productMatches);
+  const sheet = getVisible(page, 'ProductPickerSheet');
+  await scrollUntilVisible(sheet, getVisible(page, 'RetryQueryButton'));
+  await removeFault();
+  await getVisible(page, 'RetryQueryButton').click();
+  expect(await scrollToSecondPage(page, 'mancozeb')).toMatch(/mancozeb/i);
 });
 
 test.each([
