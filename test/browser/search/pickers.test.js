@@ -70,10 +70,11 @@ test('a retry loads the page that failed', async () => {
   await getVisible(page, 'SheetSearchInput').fill('mancozeb');
   await getVisible(page, 'ProductRow').first().waitFor();
   const removeFault = await failSqlStatements(page, SQL_FRAGMENTS.productMatches);
-  const sheet = getVisible(page, 'ProductPickerSheet');
-  await scrollUntilVisible(sheet, getVisible(page, 'RetryQueryButton'));
+  const retryButton = getVisible(page, 'RetryQueryButton');
+  await scrollUntilVisible(getVisible(page, 'ProductPickerSheet'), retryButton);
+  await retryButton.hover();
   await removeFault();
-  await getVisible(page, 'RetryQueryButton').click();
+  await retryButton.click();
   expect(await scrollToSecondPage(page, 'mancozeb')).toMatch(/mancozeb/i);
 });
 
