@@ -5,8 +5,9 @@ import { useTranslation } from '../../hooks/useTranslation.js';
 /** Names the previous application of a repeated resistance group. `query` runs `findRepeatedGroup`. */
 const RepeatedGroupNotice = ({ query }) => {
   const { t, formatDate } = useTranslation();
-  if (query.isError)
+  if (query.isError) {
     return <QueryErrorNotice query={query} message={t('logbook_rotation_load_error')} />;
+  }
   const previous = query.data;
   if (!previous) return null;
   return (

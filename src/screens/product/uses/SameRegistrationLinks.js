@@ -11,8 +11,9 @@ const SameRegistrationLinks = ({ productId }) => {
   const navigation = useNavigation();
   const { t } = useTranslation();
   const query = useSameRegistrationSheets(productId);
-  if (query.isError)
+  if (query.isError) {
     return <QueryErrorNotice query={query} message={t('product_same_registration_load_error')} />;
+  }
   const sheetProducts = query.data ?? [];
   if (sheetProducts.length === 0) return null;
   return (
