@@ -1,7 +1,6 @@
 import { getVisible, openApp, waitForText } from '../support/browserApp.js';
 import { selectProduct } from '../support/calculatorActions.js';
-import { addClient, installLogbook, saveForm } from '../support/logbookActions.js';
-import { buildClient, buildEntry } from '../support/logbookFactory.js';
+import { addClient, installAndOpenEntry, saveForm } from '../support/logbookActions.js';
 import { findProductId } from '../support/realProducts.js';
 import { failSqlStatements, SQL_FRAGMENTS } from '../support/screenFaults.js';
 
@@ -18,9 +17,7 @@ const fillNewClientFromEntryForm = async () => {
 
 const openStoredEntry = async (columns) => {
   const page = await openApp('/logbook', { locale: 'en-US' });
-  await installLogbook(page, { clients: [buildClient()], entries: [buildEntry(columns)] });
-  await getVisible(page, 'ClientRow').click();
-  await getVisible(page, 'EntryRow').click();
+  await installAndOpenEntry(page, columns);
   await getVisible(page, 'RepeatEntryButton').waitFor();
   return page;
 };

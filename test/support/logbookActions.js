@@ -5,7 +5,7 @@ import {
   USER_DATABASE_NAME,
 } from '../../src/services/database/openUserDatabase.js';
 import { getVisible } from './locators.js';
-import { insertLogbook } from './logbookFactory.js';
+import { buildClient, buildEntry, insertLogbook } from './logbookFactory.js';
 import { createNodeSqlite } from './nodeSqlite.js';
 import { createTempDirectory, removeDirectory } from './paths.js';
 
@@ -51,6 +51,13 @@ export const buildUserDatabase = async (logbook, statements = []) => {
 export const installLogbook = async (page, logbook) => {
   await installUserDatabase(page, await buildUserDatabase(logbook));
   await getVisible(page, 'SitePreviewList').waitFor();
+};
+
+/** Replaces the open preview's user data with one entry that has `columns`, and opens that entry. */
+export const installAndOpenEntry = async (page, columns) => {
+  await installLogbook(page, { clients: [buildClient()], entries: [buildEntry(columns)] });
+  await getVisible(page, 'ClientRow').click();
+  await getVisible(page, 'EntryRow').click();
 };
 
 /** Picks a backup `file`, a path or a Playwright file payload, on the Backup screen. */

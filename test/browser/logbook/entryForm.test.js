@@ -3,7 +3,7 @@ import { exportCsv } from '../../support/exportActions.js';
 import {
   addClient,
   fillInputs,
-  installLogbook,
+  installAndOpenEntry,
   pickDateTime,
   pickLabelUse,
   pickProduct,
@@ -11,7 +11,7 @@ import {
   saveForm,
   typeProduct,
 } from '../../support/logbookActions.js';
-import { buildClient, buildEntry, CATTLE_COLUMNS } from '../../support/logbookFactory.js';
+import { CATTLE_COLUMNS } from '../../support/logbookFactory.js';
 
 const OPTIONS = { locale: 'en-US', now: new Date('2027-01-20T22:00-06:00') };
 
@@ -31,9 +31,7 @@ const openFilledEntry = async () => {
 
 const openStoredEntry = async (columns) => {
   const page = await openApp('/logbook', OPTIONS);
-  await installLogbook(page, { clients: [buildClient()], entries: [buildEntry(columns)] });
-  await getVisible(page, 'ClientRow').click();
-  await getVisible(page, 'EntryRow').click();
+  await installAndOpenEntry(page, columns);
   return page;
 };
 

@@ -1,7 +1,6 @@
 import { getVisible, openApp } from '../../support/browserApp.js';
 import { buildPayload, createCatalogApi, sendGzip } from '../../support/catalogApi.js';
-import { installLogbook } from '../../support/logbookActions.js';
-import { buildClient, buildEntry } from '../../support/logbookFactory.js';
+import { installAndOpenEntry } from '../../support/logbookActions.js';
 import { failSqlStatements } from '../../support/screenFaults.js';
 
 let page;
@@ -20,10 +19,7 @@ beforeEach(async () => {
   });
   const catalogApi = createCatalogApi(async (response) => sendGzip(response, await payload));
   page = await openApp('/logbook', { locale: 'en-US', catalogApi });
-  const entries = [buildEntry({ preHarvestDays: null })];
-  await installLogbook(page, { clients: [buildClient()], entries });
-  await getVisible(page, 'ClientRow').click();
-  await getVisible(page, 'EntryRow').click();
+  await installAndOpenEntry(page, { preHarvestDays: null });
 });
 
 test('a failed refetch keeps the text typed in the entry form', async () => {
